@@ -1,0 +1,99 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { Switch } from 'react-native-paper';
+
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import type { ColorName } from '@/theme/palette';
+import { useAppTheme } from '@/theme/themes';
+import { SPACING, TOUCH_TARGET } from '@/theme/tokens';
+
+import { AppText } from './AppText';
+import { Icon, type IconSource } from './Icon';
+
+interface RowText {
+  title: string;
+  description?: string;
+  color?: ColorName;
+}
+
+function RowLabel({ title, description, color }: RowText): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.label}>
+      <AppText variant="bodyBold" color={color}>
+        {title}
+      </AppText>
+      {description ? (
+        <AppText variant="small" color="onSurfaceVariant">
+          {description}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+interface ListRowProps extends RowText {
+  onPress: () => void;
+  icon?: IconSource;
+  trailing?: ReactNode;
+  /** Makes the row a radio button. */
+  isChecked?: boolean;
+}
+
+export function ListRow({ onPress, icon, trailing, isChecked, ...text }: ListRowProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role={isChecked === undefined ? 'button' : 'radio'}
+      aria-label={text.title}
+      aria-checked={isChecked}
+      accessibilityHint={text.description}
+      onPress={onPress}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+    >
+      {icon && <Icon source={icon} color={text.color} />}
+      <RowLabel {...text} />
+      {trailing}
+    </Pressable>
+  );
+}
+
+interface SwitchRowProps extends RowText {
+  value: boolean;
+  onValueChange: (value: boolean) => void;
+}
+
+export function SwitchRow({ value, onValueChange, ...text }: SwitchRowProps): ReactNode {
+  const styles = useStyles();
+  const { colors } = useAppTheme();
+  return (
+    <View style={styles.row}>
+      <RowLabel {...text} />
+      <Switch
+        aria-label={text.title}
+        value={value}
+        onValueChange={onValueChange}
+        hitSlop={12}
+        trackColor={{ false: colors.fieldOutline, true: colors.gaugeSafe }}
+        ios_backgroundColor={colors.fieldOutline}
+        thumbColor={colors.onAccentInverse}
+        color={colors.gaugeSafe}
+        style={styles.switch}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.gap,
+    paddingHorizontal: SPACING.card,
+    paddingVertical: 12,
+  },
+  label: { flex: 1, gap: 1 },
+  pressed: { backgroundColor: colors.pressed },
+  switch: { minHeight: 26 },
+}));

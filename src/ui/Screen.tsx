@@ -1,0 +1,95 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactNode, Ref } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { SPACING } from '@/theme/tokens';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { navigateBack } from './navigateBack';
+
+/** Fills the window with the background colour and keeps children below the status bar. */
+export function Screen({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return <View style={[styles.screen, { paddingTop: insets.top }]}>{children}</View>;
+}
+
+interface ScreenHeaderProps {
+  /** The small uppercase text above the title. */
+  overline: string;
+  title: string;
+  hasBackButton?: boolean;
+  actions?: ReactNode;
+}
+
+const LONG_TITLE_LENGTH = 14;
+
+export function ScreenHeader({
+  overline,
+  title,
+  hasBackButton = false,
+  actions,
+}: ScreenHeaderProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.header}>
+      {hasBackButton && (
+        <IconButton icon={ArrowLeft} accessibilityLabel="Back" onPress={navigateBack} />
+      )}
+      <View style={[styles.titles, hasBackButton && styles.titlesAfterButton]}>
+        <AppText variant="label" color="primaryText" maxFontSizeMultiplier={1.4}>
+          {overline}
+        </AppText>
+        <AppText variant={title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'} role="heading">
+          {title}
+        </AppText>
+      </View>
+      {actions}
+    </View>
+  );
+}
+
+interface ScreenScrollViewProps {
+  children: ReactNode;
+  /** Set on a screen that has no tab bar or action bar between it and the home indicator. */
+  hasBottomInset?: boolean;
+  ref?: Ref<ScrollView>;
+}
+
+export function ScreenScrollView({
+  children,
+  hasBottomInset = false,
+  ref,
+}: ScreenScrollViewProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const paddingBottom = SPACING.section + (hasBottomInset ? insets.bottom : 0);
+  return (
+    <ScrollView
+      ref={ref}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+export function SectionLabel({ children }: { children: string }): ReactNode {
+  return (
+    <AppText variant="label" color="onSurfaceVariant" role="heading">
+      {children}
+    </AppText>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingTop: 10 },
+  titles: { flex: 1 },
+  titlesAfterButton: { marginLeft: SPACING.xs },
+  content: { gap: SPACING.gap, paddingHorizontal: SPACING.gutter },
+}));
