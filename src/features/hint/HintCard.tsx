@@ -1,0 +1,73 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CAUTION_RULES, getSortedCautions, hasAlwaysHighCaution } from '@/lib/cautions';
+import { listHintEquivalents, type Hint } from '@/lib/hint';
+import type { LineAddition } from '@/lib/mixLines';
+import { useAppSelector, useFormatter } from '@/state/hooks';
+import { selectLines, selectMixOptions } from '@/state/selectors';
+import { SPACING } from '@/theme/tokens';
+import { AppText } from '@/ui/AppText';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+
+interface HintCardProps {
+  hint: Hint;
+  isPrimary: boolean;
+  onAdd: (addition: LineAddition) => void;
+}
+
+export function HintCard({ hint, isPrimary, onAdd }: HintCardProps): ReactNode {
+  const formatter = useFormatter();
+  const options = useAppSelector(selectMixOptions);
+  const { materialId, materialSnapshot, roundedAmount } = hint;
+  const isInMix = useAppSelector((state) =>
+    selectLines(state).some((line) => line.materialId === materialId),
+  );
+  const [mainCaution] = getSortedCautions(materialSnapshot);
+
+  if (!roundedAmount.isOk) {
+    return (
+      <Card style={styles.explanation}>
+        <AppText variant="bodyBold">{materialSnapshot.name}</AppText>
+        <AppText variant="small" color="onSurfaceVariant">
+          {roundedAmount.message}
+        </AppText>
+      </Card>
+    );
+  }
+
+  const amountText = formatter.formatAmount(roundedAmount.value.amount, roundedAmount.value.unit);
+  const equivalents = listHintEquivalents(hint, options, formatter).join(' or ');
+  return (
+    <Card style={styles.card}>
+      <View style={styles.text}>
+        <AppText variant="numberLarge">{amountText}</AppText>
+        <AppText variant="bodyBold">{materialSnapshot.name}</AppText>
+        <AppText variant="small" color="onSurfaceVariant">
+          About {equivalents}
+          {isInMix && ' · already in your mix'}
+        </AppText>
+        {mainCaution && hasAlwaysHighCaution(materialSnapshot) && (
+          <AppText variant="smallBold" color="error">
+            {CAUTION_RULES[mainCaution].summary}
+          </AppText>
+        )}
+      </View>
+      <Button
+        label="Add"
+        accessibilityLabel={`Add ${amountText} of ${materialSnapshot.name}`}
+        icon={Plus}
+        variant={isPrimary ? 'primary' : 'secondary'}
+        onPress={() => onAdd({ materialId, materialSnapshot, ...roundedAmount.value })}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: 11, paddingHorizontal: 14 },
+  explanation: { gap: 2, paddingVertical: SPACING.gap },
+  text: { flex: 1 },
+});

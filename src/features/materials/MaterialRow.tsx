@@ -1,0 +1,91 @@
+import Info from 'lucide-react-native/icons/info';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { memo, type ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { CAUTION_RULES, getSortedCautions } from '@/lib/cautions';
+import { formatCnRatio } from '@/lib/lineText';
+import { CATEGORY_LABELS, getMaterialTag, TAG_LABELS, type Material } from '@/lib/materials';
+import { useFormatter } from '@/state/hooks';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { SPACING } from '@/theme/tokens';
+import { AppText } from '@/ui/AppText';
+import { CardSegment } from '@/ui/Card';
+import { IconButton } from '@/ui/IconButton';
+
+import { MaterialTagLabel } from './MaterialTagLabel';
+import { openMaterialEditor } from './openMaterialEditor';
+
+interface MaterialRowProps {
+  material: Material;
+  isFirst: boolean;
+  isLast: boolean;
+  onSelect: (materialId: string) => void;
+}
+
+function describeMaterial(material: Material): string {
+  const [mainCaution] = getSortedCautions(material);
+  const cautionText = mainCaution && CAUTION_RULES[mainCaution].summary;
+  return [
+    CATEGORY_LABELS[material.category],
+    !material.builtIn && 'custom',
+    cautionText && cautionText.charAt(0).toLowerCase() + cautionText.slice(1),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export const MaterialRow = memo(function MaterialRow({
+  material,
+  isFirst,
+  isLast,
+  onSelect,
+}: MaterialRowProps): ReactNode {
+  const styles = useStyles();
+  const cnRatioText = formatCnRatio(material, useFormatter());
+  const tag = getMaterialTag(material);
+  const description = describeMaterial(material);
+  return (
+    <CardSegment isFirst={isFirst} isLast={isLast} style={styles.row}>
+      <Pressable
+        role="button"
+        aria-label={`${material.name}, C:N ${cnRatioText}, ${TAG_LABELS[tag]}, ${description}`}
+        onPress={() => onSelect(material.id)}
+        style={({ pressed }) => [styles.main, pressed && styles.pressed]}
+      >
+        <View style={styles.text}>
+          <AppText variant="bodyBold">{material.name}</AppText>
+          <AppText variant="small" color="onSurfaceVariant">
+            {description}
+          </AppText>
+        </View>
+        <AppText variant="number" maxFontSizeMultiplier={1.3} style={styles.cnRatio}>
+          {cnRatioText}
+        </AppText>
+        <MaterialTagLabel tag={tag} />
+      </Pressable>
+      <IconButton
+        icon={material.builtIn ? Info : Pencil}
+        variant="plain"
+        color="onSurfaceVariant"
+        accessibilityLabel={`${material.builtIn ? 'About' : 'Edit'} ${material.name}`}
+        onPress={() => openMaterialEditor({ id: material.id })}
+      />
+    </CardSegment>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingLeft: 14,
+    paddingVertical: 9,
+  },
+  pressed: { backgroundColor: colors.pressed },
+  text: { flex: 1 },
+  cnRatio: { fontSize: 15 },
+}));

@@ -1,0 +1,147 @@
+// The page that the calculator and recipe detail share: summary, lines and advice scroll as one
+// list above an action bar.
+import { useState, type ReactElement, type ReactNode } from 'react';
+import {
+  FlatList,
+  StyleSheet,
+  View,
+  type FlatListProps,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  type ScrollViewProps,
+} from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import type { Advice } from '@/lib/advice';
+import type { MixOptions } from '@/lib/schemas';
+import type { MeasuredLine, MixTotals } from '@/lib/totals';
+import { SPACING } from '@/theme/tokens';
+import { Screen } from '@/ui/Screen';
+
+import { AdviceCard } from './AdviceCard';
+import { AlertLine } from './AlertLine';
+import { BalanceBar } from './BalanceBar';
+import { MixSummaryCard } from './MixSummaryCard';
+import type { PageScroller } from './PageScroller';
+
+type ListProps = Pick<
+  FlatListProps<MeasuredLine>,
+  'renderItem' | 'CellRendererComponent' | 'ListEmptyComponent' | 'windowSize'
+>;
+
+interface MixPageProps extends ListProps {
+  totals: MixTotals;
+  options: MixOptions;
+  advice: readonly Advice[];
+  scroller: PageScroller;
+  header: ReactNode;
+  previewMarker?: ReactNode;
+  belowSummary?: ReactNode;
+  belowAdvice?: ReactNode;
+  actionBar: ReactNode;
+}
+
+/** The scroll offset at which the ratio on the summary card is out of view. */
+const PINNED_BAR_OFFSET = 165;
+/** Keeps the entry's message line above the keyboard. */
+const FOCUSED_FIELD_OFFSET = 64;
+
+function renderScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps> {
+  return <KeyboardAwareScrollView {...props} bottomOffset={FOCUSED_FIELD_OFFSET} />;
+}
+
+function getLineKey({ line }: MeasuredLine): string {
+  return line.id;
+}
+
+export function MixPage({
+  totals,
+  options,
+  advice,
+  scroller,
+  header,
+  previewMarker,
+  belowSummary,
+  belowAdvice,
+  actionBar,
+  ...listProps
+}: MixPageProps): ReactNode {
+  const [isSummaryHidden, setIsSummaryHidden] = useState(false);
+  const {
+    attachList,
+    recordOffset,
+    recordViewport,
+    recordFooter,
+    recordContentSize,
+    scrollToFooter,
+  } = scroller;
+  const alerts = advice.filter(({ isAlert }) => isAlert);
+  const hasLines = totals.measuredLines.length > 0;
+
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    recordOffset(nativeEvent.contentOffset.y);
+    setIsSummaryHidden(nativeEvent.contentOffset.y > PINNED_BAR_OFFSET);
+  }
+
+  return (
+    <Screen>
+      <View onLayout={recordViewport} style={styles.viewport}>
+        <FlatList
+          {...listProps}
+          ref={attachList}
+          testID="mix-page"
+          data={totals.measuredLines}
+          keyExtractor={getLineKey}
+          renderScrollComponent={renderScrollView}
+          keyboardShouldPersistTaps="handled"
+          removeClippedSubviews={false}
+          scrollEventThrottle={16}
+          onScroll={handleScroll}
+          onContentSizeChange={recordContentSize}
+          contentContainerStyle={styles.content}
+          ListHeaderComponent={
+            <View style={styles.header}>
+              {header}
+              <MixSummaryCard
+                totals={totals}
+                options={options}
+                previewMarker={previewMarker}
+                onAlertPress={alerts.length > 0 ? scrollToFooter : undefined}
+              />
+              {belowSummary}
+            </View>
+          }
+          ListFooterComponent={
+            <View onLayout={recordFooter} style={styles.footer}>
+              <AdviceCard advice={advice} />
+              {belowAdvice}
+            </View>
+          }
+        />
+        {isSummaryHidden && hasLines && (
+          <BalanceBar name="Pinned ratio" balance={totals} style={styles.pinnedBar} />
+        )}
+      </View>
+      {hasLines && (
+        <View style={styles.actionBar}>
+          <AlertLine alerts={alerts} onPress={scrollToFooter} />
+          {actionBar}
+        </View>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { flex: 1 },
+  content: { paddingHorizontal: SPACING.gutter },
+  header: { gap: SPACING.gap, paddingBottom: SPACING.gap },
+  footer: { gap: SPACING.gap, paddingTop: SPACING.gap, paddingBottom: SPACING.sm },
+  pinnedBar: { position: 'absolute', top: 6, left: SPACING.sm, right: SPACING.sm },
+  actionBar: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.gutter,
+    paddingTop: SPACING.sm,
+    paddingBottom: 11,
+  },
+});
