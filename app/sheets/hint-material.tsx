@@ -1,0 +1,1 @@
+export { HintMaterialSheet as default } from '@/features/hint/HintMaterialSheet';

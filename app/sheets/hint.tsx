@@ -1,0 +1,1 @@
+export { HintSheet as default } from '@/features/hint/HintSheet';

@@ -1,0 +1,1 @@
+export { LineEditorSheet as default } from '@/features/lineEditor/LineEditorSheet';

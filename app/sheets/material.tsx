@@ -1,0 +1,1 @@
+export { MaterialEditorSheet as default } from '@/features/materials/MaterialEditorSheet';

@@ -1,0 +1,1 @@
+export { MaterialPickerSheet as default } from '@/features/materials/MaterialPickerSheet';

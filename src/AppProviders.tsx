@@ -1,0 +1,66 @@
+import { NavigationBar } from 'expo-navigation-bar';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { PaperProvider } from 'react-native-paper';
+import { Provider as StoreProvider } from 'react-redux';
+
+import { StorageFeedback } from '@/features/shell/StorageFeedback';
+import { ServicesContext } from '@/services/ServicesContext';
+import type { Services } from '@/services/types';
+import { useAppSelector } from '@/state/hooks';
+import { createAppStore } from '@/state/store';
+import { THEMES } from '@/theme/themes';
+import { DialogHost } from '@/ui/DialogHost';
+import { ToastHost } from '@/ui/ToastHost';
+
+/** Applies the theme setting to the app, the system bars and the window behind the screens. */
+function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
+  const themeSetting = useAppSelector((state) => state.settings.theme);
+  const systemMode = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const theme = THEMES[themeSetting === 'system' ? systemMode : themeSetting];
+  const barContentStyle = theme.dark ? 'light' : 'dark';
+
+  useEffect(() => {
+    void setBackgroundColorAsync(theme.colors.background);
+  }, [theme]);
+
+  return (
+    <PaperProvider theme={theme}>
+      <StatusBar style={barContentStyle} />
+      <NavigationBar style={barContentStyle} />
+      {children}
+    </PaperProvider>
+  );
+}
+
+interface AppProvidersProps {
+  services: Services;
+  children: ReactNode;
+}
+
+export function AppProviders({ services, children }: AppProvidersProps): ReactNode {
+  const [store] = useState(() => createAppStore(services));
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <KeyboardProvider>
+        <ServicesContext value={services}>
+          <StoreProvider store={store}>
+            <ThemeProvider>
+              <DialogHost>
+                {children}
+                <ToastHost />
+                <StorageFeedback />
+              </DialogHost>
+            </ThemeProvider>
+          </StoreProvider>
+        </ServicesContext>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,0 +1,20 @@
+import { useFonts } from 'expo-font';
+import { ExpoRoot } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { AppProviders } from '@/AppProviders';
+import type { Services } from '@/services/types';
+import { FONT_ASSETS } from '@/theme/fonts';
+
+const routeContext = require.context('../app');
+
+/** The native splash screen stays until the first content renders, which waits for the fonts. */
+export function AppRoot({ services }: { services: Services }): ReactNode {
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  if (!areFontsLoaded && !fontError) return null;
+  return (
+    <AppProviders services={services}>
+      <ExpoRoot context={routeContext} />
+    </AppProviders>
+  );
+}

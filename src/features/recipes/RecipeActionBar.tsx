@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Recipe } from '@/lib/schemas';
+import { useAppDispatch } from '@/state/hooks';
+import { loadRecipe } from '@/state/recipeThunks';
+import { Button } from '@/ui/Button';
+
+import { useLeaveDraft } from './useLeaveDraft';
+
+export function RecipeActionBar({ recipe }: { recipe: Recipe }): ReactNode {
+  const dispatch = useAppDispatch();
+  const insets = useSafeAreaInsets();
+  const { requestLeave, prompt } = useLeaveDraft('replace', () => {
+    dispatch(loadRecipe(recipe.id));
+    router.dismissTo('/');
+  });
+  return (
+    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <Button label="Load into calculator" variant="primary" onPress={requestLeave} />
+      {prompt}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ bar: { gap: 10 } });
