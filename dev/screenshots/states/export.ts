@@ -1,0 +1,3 @@
+import type { AppState } from '../appState';
+
+export const EXPORT_STATES: AppState[] = [];
