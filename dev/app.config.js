@@ -1,4 +1,14 @@
 // dev/ is its own Expo project root, because `expo start` reads only package.json#main.
-const appConfig = require('../app.config');
+const createAppConfig = require('../app.config');
 
-module.exports = { ...appConfig, platforms: ['ios', 'android', 'web'], web: { output: 'single' } };
+/**
+ * @param {import('expo/config').ConfigContext} context
+ * @returns {import('expo/config').ExpoConfig}
+ */
+module.exports = function createDevAppConfig(context) {
+  return {
+    ...createAppConfig(context),
+    platforms: ['ios', 'android', 'web'],
+    web: { output: 'single', favicon: '../assets/favicon.png' },
+  };
+};
