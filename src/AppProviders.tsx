@@ -51,8 +51,7 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactNo
           <StoreProvider store={store}>
             <ThemeProvider>
               <DialogHost>
-                {children}
-                <ToastHost />
+                <ToastHost>{children}</ToastHost>
                 <StorageFeedback />
               </DialogHost>
             </ThemeProvider>

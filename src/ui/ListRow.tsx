@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { Switch } from 'react-native-paper';
 
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import type { ColorName } from '@/theme/palette';
-import { useAppTheme } from '@/theme/themes';
 import { SPACING, TOUCH_TARGET } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { Icon, type IconSource } from './Icon';
+import { Toggle } from './Toggle';
 
 interface RowText {
   title: string;
@@ -65,22 +64,18 @@ interface SwitchRowProps extends RowText {
 
 export function SwitchRow({ value, onValueChange, ...text }: SwitchRowProps): ReactNode {
   const styles = useStyles();
-  const { colors } = useAppTheme();
   return (
-    <View style={styles.row}>
+    <Pressable
+      role="switch"
+      aria-label={text.title}
+      aria-checked={value}
+      accessibilityHint={text.description}
+      onPress={() => onValueChange(!value)}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+    >
       <RowLabel {...text} />
-      <Switch
-        aria-label={text.title}
-        value={value}
-        onValueChange={onValueChange}
-        hitSlop={12}
-        trackColor={{ false: colors.fieldOutline, true: colors.gaugeSafe }}
-        ios_backgroundColor={colors.fieldOutline}
-        thumbColor={colors.onAccentInverse}
-        color={colors.gaugeSafe}
-        style={styles.switch}
-      />
-    </View>
+      <Toggle isOn={value} />
+    </Pressable>
   );
 }
 
@@ -95,5 +90,4 @@ const useStyles = createThemedStyles((colors) => ({
   },
   label: { flex: 1, gap: 1 },
   pressed: { backgroundColor: colors.pressed },
-  switch: { minHeight: 26 },
 }));

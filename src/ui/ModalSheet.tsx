@@ -16,6 +16,7 @@ import { Dialog } from './Dialog';
 import { DialogHost } from './DialogHost';
 import { IconButton } from './IconButton';
 import { Notice } from './Notice';
+import { useToastPosition } from './toastPosition';
 import type { SheetController } from './useSheet';
 
 interface ModalSheetProps {
@@ -52,6 +53,8 @@ export function ModalSheet({
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
   useEffect(() => offset.set(withSpring(0, SHEET_SPRING)), [offset]);
+  // iOS draws a sheet above any toast, so a sheet displays its errors itself on both platforms.
+  useToastPosition('hidden');
 
   const dragGesture = Gesture.Pan()
     .activeOffsetY(8)
@@ -135,7 +138,7 @@ const useStyles = createThemedStyles((colors) => ({
     left: 0,
     backgroundColor: colors.scrim,
   },
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  container: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden', pointerEvents: 'box-none' },
   sheet: {
     flexShrink: 1,
     marginHorizontal: -BORDER_WIDTH.outline,

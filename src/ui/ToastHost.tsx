@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,22 +12,26 @@ import { BORDER_WIDTH, RADIUS, SPACING, TOUCH_TARGET } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import type { ToastContent } from './toast';
+import { ToastPositionContext, type ToastPosition } from './toastPosition';
 
 interface ToastViewProps {
-  props: ToastContent;
+  content: ToastContent;
   hide: () => void;
+  position: ToastPosition | null;
 }
 
-/** Clears the tab bar and a screen's action bar. */
-const BOTTOM_OFFSET = 138;
+const TAB_BAR_HEIGHT = 66;
 
 function ToastView({
-  props: { message, tone = 'success', action },
+  content: { message, tone = 'success', action },
   hide,
+  position,
 }: ToastViewProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isError = tone === 'error';
+  if (position === 'hidden') return null;
+  const bottom = (position ?? insets.bottom + TAB_BAR_HEIGHT) + SPACING.xs;
 
   function handleActionPress(): void {
     hide();
@@ -38,7 +42,7 @@ function ToastView({
   // readers. The Portal moves the toast out of that element.
   return (
     <Portal>
-      <View role="alert" style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+      <View role="alert" style={[styles.toast, { bottom }]}>
         <Icon
           source={isError ? CircleAlert : CircleCheck}
           color={isError ? 'primary' : 'statusSafe'}
@@ -63,10 +67,19 @@ function ToastView({
   );
 }
 
-const TOAST_CONFIG = { default: (props: ToastViewProps) => <ToastView {...props} /> };
-
-export function ToastHost(): ReactNode {
-  return <ToastManager config={TOAST_CONFIG} useModal={false} showProgressBar={false} />;
+export function ToastHost({ children }: { children: ReactNode }): ReactNode {
+  const [position, setPosition] = useState<ToastPosition | null>(null);
+  const config = {
+    default: ({ props, hide }: { props: ToastContent; hide: () => void }) => (
+      <ToastView content={props} hide={hide} position={position} />
+    ),
+  };
+  return (
+    <ToastPositionContext value={setPosition}>
+      {children}
+      <ToastManager config={config} useModal={false} showProgressBar={false} />
+    </ToastPositionContext>
+  );
 }
 
 const useStyles = createThemedStyles((colors) => ({

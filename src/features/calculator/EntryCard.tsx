@@ -25,13 +25,22 @@ function AddButton(): ReactNode {
   const { locale } = useServices();
   const canAdd = useAppSelector((state) => selectEntryAddition(state, locale)?.isOk === true);
 
+  const isGuideEnabled = useAppSelector((state) => state.settings.guideEnabled);
+
   function handlePress(): void {
     Keyboard.dismiss();
     dispatch(submitEntry());
   }
 
   return (
-    <Button label="Add" variant="primary" icon={Plus} isDisabled={!canAdd} onPress={handlePress} />
+    <Button
+      label="Add"
+      variant="primary"
+      icon={Plus}
+      isDisabled={!canAdd}
+      onPress={handlePress}
+      style={isGuideEnabled && styles.highlightedButton}
+    />
   );
 }
 
@@ -65,4 +74,6 @@ const styles = StyleSheet.create({
   card: { gap: 10, padding: SPACING.gap },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   amount: { flexGrow: 1 },
+  // The highlight takes the place of the shadow.
+  highlightedButton: { boxShadow: 'none' },
 });

@@ -104,6 +104,7 @@ function LineEditor({ line }: { line: MixLine }): ReactNode {
     <ModalSheet
       controller={sheet}
       title={name}
+      layout="form"
       footer={<Button label="Save" variant="primary" isDisabled={!preview} onPress={handleSave} />}
     >
       <BalanceBar name="Resulting ratio" balance={preview?.balance ?? totals} />

@@ -133,7 +133,7 @@ export function MaterialFields({
         <NumberField
           label="Grams per cup"
           placeholder={formatter.formatNumber(cupGrams)}
-          helperText="Used for cups, litres and gallons"
+          helperText="For cups, L and gal"
           {...getFieldProps('gramsPerCup')}
           style={columnStyle}
         />

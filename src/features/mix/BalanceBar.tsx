@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 
 import { getStatusLabel } from '@/lib/status';
 import type { Balance } from '@/lib/totals';
@@ -17,14 +17,12 @@ interface BalanceBarProps {
   balance: Balance;
   /** Starts the accessible label. */
   name: string;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** The ratio and status on one line. */
 export function BalanceBar({
   balance: { ratio, status },
   name,
-  style,
 }: BalanceBarProps): ReactNode {
   const styles = useStyles();
   const { colors } = useAppTheme();
@@ -36,7 +34,7 @@ export function BalanceBar({
       accessible
       role="group"
       aria-label={`${name} ${ratioText}, ${statusLabel}`}
-      style={[styles.bar, { backgroundColor: colors[fill] }, style]}
+      style={[styles.bar, { backgroundColor: colors[fill] }]}
     >
       <AppText
         variant="numberLarge"

@@ -3,7 +3,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import {
   FlatList,
-  StyleSheet,
   View,
   type FlatListProps,
   type NativeScrollEvent,
@@ -15,7 +14,9 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import type { Advice } from '@/lib/advice';
 import type { MixOptions } from '@/lib/schemas';
 import type { MeasuredLine, MixTotals } from '@/lib/totals';
+import { createThemedStyles } from '@/theme/createThemedStyles';
 import { SPACING } from '@/theme/tokens';
+import { ActionBar } from '@/ui/ActionBar';
 import { Screen } from '@/ui/Screen';
 
 import { AdviceCard } from './AdviceCard';
@@ -66,6 +67,7 @@ export function MixPage({
   actionBar,
   ...listProps
 }: MixPageProps): ReactNode {
+  const styles = useStyles();
   const [isSummaryHidden, setIsSummaryHidden] = useState(false);
   const {
     attachList,
@@ -119,29 +121,33 @@ export function MixPage({
           }
         />
         {isSummaryHidden && hasLines && (
-          <BalanceBar name="Pinned ratio" balance={totals} style={styles.pinnedBar} />
+          <View style={styles.pinnedBar}>
+            <BalanceBar name="Pinned ratio" balance={totals} />
+          </View>
         )}
       </View>
       {hasLines && (
-        <View style={styles.actionBar}>
+        <ActionBar>
           <AlertLine alerts={alerts} onPress={scrollToFooter} />
           {actionBar}
-        </View>
+        </ActionBar>
       )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   viewport: { flex: 1 },
   content: { paddingHorizontal: SPACING.gutter },
   header: { gap: SPACING.gap, paddingBottom: SPACING.gap },
   footer: { gap: SPACING.gap, paddingTop: SPACING.gap, paddingBottom: SPACING.sm },
-  pinnedBar: { position: 'absolute', top: 6, left: SPACING.sm, right: SPACING.sm },
-  actionBar: {
-    gap: SPACING.sm,
+  pinnedBar: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
     paddingHorizontal: SPACING.gutter,
-    paddingTop: SPACING.sm,
-    paddingBottom: 11,
+    paddingVertical: 6,
+    backgroundColor: colors.background,
   },
-});
+}));

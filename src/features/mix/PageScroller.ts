@@ -5,7 +5,7 @@ import type { MeasuredLine } from '@/lib/totals';
 /** The time for which a jump to the footer follows content that is still being rendered. */
 const FOOTER_JUMP_TIMEOUT_MS = 1000;
 /** Keeps the footer's top below the pinned ratio bar. */
-const FOOTER_TOP_MARGIN = 60;
+const FOOTER_TOP_MARGIN = 52;
 
 /** The scroll geometry of a MixPage, kept outside React state so that scrolling renders nothing. */
 export class PageScroller {

@@ -128,7 +128,7 @@ export function ScaleSheet(): ReactNode {
     <ModalSheet
       controller={sheet}
       title="Scale the batch"
-      layout="form"
+
       footer={
         <Button
           label={
