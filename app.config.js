@@ -5,9 +5,10 @@ const { version } = require('./package.json');
 /** Android's versionCode and iOS's build number. Each upload to a store needs a higher one. */
 const BUILD_NUMBER = 1;
 
-/** The `background` colours of src/theme/palette.ts, which Node cannot import from this file. */
+/** Colours of src/theme/palette.ts, which Node cannot import from this file. */
 const LIGHT_BACKGROUND = '#F5F0E1';
 const DARK_BACKGROUND = '#15110D';
+const PRIMARY_COLOR = '#FF9384';
 
 /** Everything that Expo's Android template or an autolinked library requests. */
 const DEFAULT_PERMISSIONS = [
@@ -60,6 +61,7 @@ module.exports = function createAppConfig({ projectRoot }) {
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     backgroundColor: LIGHT_BACKGROUND,
+    primaryColor: PRIMARY_COLOR,
     icon: `${assetDirectory}/icon.png`,
     updates: { enabled: false },
     ios: {
