@@ -2,11 +2,15 @@
 import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
 
 import { AppRoot } from '@/AppRoot';
+import { createDeviceServices } from '@/services/device/services';
 
 import { createBrowserServices } from './services/browserServices';
+import { fileStorage } from './services/fileStorage';
 
-const services = createBrowserServices();
+const services =
+  Platform.OS === 'web' ? createBrowserServices() : createDeviceServices(fileStorage);
 
 registerRootComponent(() => <AppRoot services={services} />);

@@ -1,5 +1,6 @@
 // What the app needs from the device. Each entry point passes its own implementations.
 import type { NumberLocale } from '@/lib/parseNumber';
+import type { PaperSize } from '@/lib/print/paper';
 
 /** Every method may throw, including when the store cannot be opened. */
 export interface KeyValueStorage {
@@ -14,7 +15,7 @@ export interface KeyValueStorage {
 
 export interface PrintDocument {
   html: string;
-  paperSize: 'a4' | 'letter';
+  paperSize: PaperSize;
 }
 
 export type ExportFile =
