@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,7 +8,10 @@ import type { Recipe } from '@/lib/schemas';
 import { useAppDispatch } from '@/state/hooks';
 import { loadRecipe } from '@/state/recipeThunks';
 import { Button } from '@/ui/Button';
+import { ButtonRow } from '@/ui/ButtonRow';
 
+import { openExportSheet } from '../export/openExportSheet';
+import { PrintButton } from '../export/PrintButton';
 import { useLeaveDraft } from './useLeaveDraft';
 
 export function RecipeActionBar({ recipe }: { recipe: Recipe }): ReactNode {
@@ -20,6 +24,10 @@ export function RecipeActionBar({ recipe }: { recipe: Recipe }): ReactNode {
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <Button label="Load into calculator" variant="primary" onPress={requestLeave} />
+      <ButtonRow>
+        <PrintButton recipe={recipe} />
+        <Button label="Export" icon={Download} onPress={() => openExportSheet(recipe.id)} />
+      </ButtonRow>
       {prompt}
     </View>
   );
