@@ -46,7 +46,9 @@ export function GuideCard({
                 {overline}
               </AppText>
             )}
-            <AppText variant="subheading">{title}</AppText>
+            <AppText variant="subheading" style={styles.title}>
+              {title}
+            </AppText>
             <AppText variant="small" color="onSurfaceVariant">
               {summary}
             </AppText>
@@ -77,4 +79,5 @@ const useStyles = createThemedStyles((colors) => ({
     paddingBottom: 12,
   },
   text: { flex: 1, gap: 1 },
+  title: { fontSize: 17, lineHeight: 21 },
 }));

@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useAppSelector, useFormatter } from '@/state/hooks';
 import { selectMixOptions } from '@/state/selectors';
-import { SPACING } from '@/theme/tokens';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { BORDER_WIDTH, SPACING } from '@/theme/tokens';
 import { AppText } from '@/ui/AppText';
 import { HeroCard } from '@/ui/Card';
 import { Screen, ScreenHeader, ScreenScrollView } from '@/ui/Screen';
@@ -28,6 +29,7 @@ const MIN_LINKED_SECTION_COUNT = 6;
 
 /** The header stays in view, so Back is at hand after a link to a late section. */
 export function GuidePage({ guide, initialSectionId }: GuidePageProps): ReactNode {
+  const styles = useStyles();
   const formatter = useFormatter();
   const options = { ...useAppSelector(selectMixOptions), isMoistureDensityEnabled: true };
   const heroContentWidth = useWindowDimensions().width - 2 * (SPACING.gutter + SPACING.card);
@@ -65,7 +67,7 @@ export function GuidePage({ guide, initialSectionId }: GuidePageProps): ReactNod
           >
             <View style={styles.sectionHeading}>
               {icon && <IconBadge icon={icon} fill={guide.fill} />}
-              <AppText variant="heading" role="heading" style={styles.sectionTitle}>
+              <AppText variant="subheading" role="heading" style={styles.sectionTitle}>
                 {title}
               </AppText>
             </View>
@@ -85,11 +87,16 @@ export function GuidePage({ guide, initialSectionId }: GuidePageProps): ReactNod
   );
 }
 
-const styles = StyleSheet.create({
-  header: { paddingHorizontal: SPACING.gutter, paddingBottom: 10 },
-  hero: { gap: SPACING.xs, marginTop: 3 },
+const useStyles = createThemedStyles((colors) => ({
+  header: {
+    paddingHorizontal: SPACING.gutter,
+    paddingBottom: 10,
+    borderBottomWidth: BORDER_WIDTH.thin,
+    borderColor: colors.outlineVariant,
+  },
+  hero: { gap: SPACING.xs, marginTop: SPACING.gap },
   section: { gap: 10, paddingTop: 12 },
   sectionHeading: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   sectionTitle: { flex: 1 },
   next: { marginTop: SPACING.card },
-});
+}));

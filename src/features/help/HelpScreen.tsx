@@ -16,6 +16,7 @@ import { SectionChips } from './SectionChips';
 /** At a font scale of 1. A narrower card would break its title inside a word. */
 const MIN_CARD_WIDTH = 130;
 const MAX_ILLUSTRATION_WIDTH = 220;
+const MAX_MASCOT_SIZE = 100;
 
 export function HelpScreen(): ReactNode {
   const { width, fontScale } = useWindowDimensions();
@@ -31,11 +32,11 @@ export function HelpScreen(): ReactNode {
         <HeroCard fill="statusSafe" style={hasTwoColumns ? styles.hero : styles.stackedHero}>
           <View style={[styles.heroText, hasTwoColumns && styles.flexible]}>
             <AppText variant="heading" color="onAccent">
-              Happy worms start here
+              Happy worms{'\n'}start here
             </AppText>
             <AppText color="onAccent">Short guides, from first bedding to quick rescues.</AppText>
           </View>
-          <Mascot expression="happy" size={96} />
+          <Mascot expression="happy" size={Math.min(width / 4, MAX_MASCOT_SIZE)} />
         </HeroCard>
         <View style={styles.grid}>
           {GUIDES.map((guide) => (

@@ -12,7 +12,7 @@ export function WorkedExample({ totals }: { totals: MixTotals }): ReactNode {
   const formatter = useFormatter();
   const rows = [
     ...totals.measuredLines.map(({ line, ...masses }) => ({
-      title: `${line.materialSnapshot.name} · ${formatter.formatWeight(masses.grams)}`,
+      title: `${formatter.formatWeight(masses.grams)} · ${line.materialSnapshot.name}`,
       ...masses,
     })),
     {

@@ -37,8 +37,8 @@ function TargetBand({ targetRatio }: { targetRatio: number }): ReactNode {
 function WaterComparison({ options, formatter }: GuideContext): ReactNode {
   const { scraps } = calculateGuideExample(options, formatter.defaultUnit);
   const methods = [
-    { label: 'Water left out', isMoistureDensityEnabled: true, fill: 'gaugeSafe' },
-    { label: 'Water counted as food', isMoistureDensityEnabled: false, fill: 'gaugeTooBrown' },
+    { label: 'Leaving water out (right)', isMoistureDensityEnabled: true, fill: 'gaugeSafe' },
+    { label: 'Counting it (too much)', isMoistureDensityEnabled: false, fill: 'gaugeTooBrown' },
   ] as const;
   const bars = methods.map(({ label, isMoistureDensityEnabled, fill }): Bar => {
     const { grams } = calculateGuideExample(
@@ -51,7 +51,7 @@ function WaterComparison({ options, formatter }: GuideContext): ReactNode {
     <>
       <AppText>
         Kitchen scraps are about <Strong>{formatter.formatPct(scraps.moisturePct)} water</Strong>,
-        and water holds no carbon or nitrogen. See what that does to the cardboard needed for{' '}
+        and water holds no carbon or nitrogen. Counting it would overstate the cardboard needed for{' '}
         {formatter.formatWeight(scraps.totalGrams)} of them:
       </AppText>
       <BarChart bars={bars} />
@@ -117,8 +117,8 @@ function createSections(context: GuideContext): GuideSection[] {
 export const BASICS_GUIDE: Guide = {
   id: 'cn-basics',
   title: 'C:N basics',
-  summary: 'What the ratio really means',
-  introduction: 'Plenty of carbon and a little nitrogen keep a bin cool and sweet.',
+  summary: 'What the ratio means',
+  introduction: 'Lots of carbon, a little nitrogen: that keeps a bin cool and sweet.',
   fill: 'primary',
   Illustration: BasicsIllustration,
   createSections,

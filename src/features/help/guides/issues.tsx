@@ -51,9 +51,8 @@ function createSections({ options }: GuideContext): GuideSection[] {
       content: (
         <>
           <AppText>
-            Some risks never show in a ratio. The calculator speaks up once such materials reach a
-            share of the mix’s dry matter (of its weight, for lime and the like). The shares are
-            rules of thumb. Here is an example of each.
+            Some risks never show in a ratio. The calculator flags them from these rule-of-thumb
+            shares of the dry matter, or of the whole weight for lime and the like.
           </AppText>
           <PointList points={CAUTIONS.map(createCautionPoint)} />
         </>
@@ -71,7 +70,7 @@ export const ISSUES_GUIDE: Guide = {
   id: 'issues',
   title: 'Common issues and fixes',
   summary: 'Signs, causes and cures',
-  introduction: 'Most troubles end the same way: less food, more bedding, more air.',
+  introduction: 'The usual cure is less food, more bedding and more air.',
   fill: 'statusEmpty',
   Illustration: IssuesIllustration,
   createSections,

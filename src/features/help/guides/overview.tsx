@@ -105,8 +105,8 @@ function createSections({ options: { targetRatio } }: GuideContext): GuideSectio
 export const OVERVIEW_GUIDE: Guide = {
   id: 'overview',
   title: 'Overview',
-  summary: 'Your first mix, step by step',
-  introduction: 'Worms turn scraps and bedding into rich castings. You just get the mix right.',
+  summary: 'Your first mix',
+  introduction: 'Get the mix right, and worms turn it into rich castings.',
   fill: 'statusEmpty',
   Illustration: OverviewIllustration,
   createSections,

@@ -36,7 +36,7 @@ export function AdjustingIllustration({ width }: IllustrationProps): ReactNode {
   return (
     <Scene
       width={width}
-      mascot={{ x: 136, y: 59, size: 96, expression: 'neutral', isMirrored: true }}
+      mascot={{ x: 136, y: 57.5, size: 96, expression: 'neutral', isMirrored: true }}
     >
       <WateringCan />
       <WaterDrop x={105} y={56} angle={-12} scale={0.8} fill={SCENE_COLORS.cream} />

@@ -16,19 +16,19 @@ function CarbonBlock({ x, y, angle }: { x: number; y: number; angle?: number }):
 /** The worm balances many parts of carbon against one of nitrogen. */
 export function BasicsIllustration({ width }: IllustrationProps): ReactNode {
   return (
-    <Scene width={width} mascot={{ x: 46, y: 59, size: 96, expression: 'neutral' }}>
-      <Rect x={20} y={59} width={200} height={8} rx={4} fill={SCENE_COLORS.yellow} />
-      <CarbonBlock x={40} y={47} />
-      <CarbonBlock x={64} y={47} />
-      <CarbonBlock x={88} y={47} />
-      <CarbonBlock x={52} y={23} />
-      <CarbonBlock x={76} y={23} />
+    <Scene width={width} mascot={{ x: 46, y: 57.5, size: 96, expression: 'neutral' }}>
+      <Rect x={20} y={58} width={200} height={8} rx={4} fill={SCENE_COLORS.yellow} />
+      <CarbonBlock x={40} y={46} />
+      <CarbonBlock x={64} y={46} />
+      <CarbonBlock x={88} y={46} />
+      <CarbonBlock x={52} y={22} />
+      <CarbonBlock x={76} y={22} />
       <Leaf x={191} y={30} angle={42} scale={0.7} />
-      <Circle cx={188} cy={44} r={15} fill={SCENE_COLORS.lightGreen} />
-      <Path d="M183 50 v-12 l10 12 v-12" strokeWidth={2.8} />
+      <Circle cx={188} cy={43} r={15} fill={SCENE_COLORS.lightGreen} />
+      <Path d="M183 49 v-12 l10 12 v-12" strokeWidth={2.8} />
       <Path d="M136 34 h.1 M136 47 h.1" strokeWidth={6} />
       <CarbonBlock x={166} y={136} />
-      <CarbonBlock x={193} y={133} angle={-18} />
+      <CarbonBlock x={194} y={133} angle={-18} />
       <GrassTuft x={30} y={148} />
       <Sparkle x={166} y={96} scale={0.85} />
     </Scene>

@@ -29,7 +29,6 @@ function CardboardBox(): ReactNode {
   return (
     <>
       <Path d="M124 88 h84 v57 q0 3 -3 3 h-78 q-3 0 -3 -3 z" fill={SCENE_COLORS.brown} />
-      <Path d="M208 88 l20 -15 l5 7 l-25 19 z" fill={SCENE_COLORS.lightBrown} />
       <Path d="M124 88 h84 l7 19 h-98 z" fill={SCENE_COLORS.lightBrown} />
       <Path d="M159 88 h14 v19 h-14 z" fill={SCENE_COLORS.yellow} />
       <Rect x={174} y={122} width={25} height={17} rx={2} fill={SCENE_COLORS.cream} />
@@ -40,7 +39,7 @@ function CardboardBox(): ReactNode {
 
 export function BrownsIllustration({ width }: IllustrationProps): ReactNode {
   return (
-    <Scene width={width} mascot={{ x: 12, y: 57, size: 98, expression: 'sleepy' }}>
+    <Scene width={width} mascot={{ x: 12, y: 55.5, size: 98, expression: 'sleepy' }}>
       <Newspaper />
       <PaperTube />
       <OakLeaf x={194} y={92} angle={28} fill={SCENE_COLORS.red} />

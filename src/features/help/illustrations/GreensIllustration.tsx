@@ -58,7 +58,7 @@ export function GreensIllustration({ width }: IllustrationProps): ReactNode {
   return (
     <Scene
       width={width}
-      mascot={{ x: 132, y: 57, size: 98, expression: 'happy', isMirrored: true }}
+      mascot={{ x: 132, y: 55.5, size: 98, expression: 'happy', isMirrored: true }}
     >
       <Leaf x={74} y={98} angle={-6} scale={1.95} />
       <Broccoli />

@@ -32,10 +32,7 @@ function Thermometer(): ReactNode {
 function FruitFly(): ReactNode {
   return (
     <>
-      <Path
-        d="M190 96 c22 -8 22 -30 8 -27 c-10 3 -2 16 8 6 c6 -7 2 -20 -3 -27"
-        strokeDasharray="1 5"
-      />
+      <Path d="M180 92 c8 -12 26 -4 35 -17 c7 -11 3 -24 -7 -32" strokeDasharray="1 5" />
       <Shape x={196} y={36} angle={24} fill={SCENE_COLORS.cream}>
         <Path d="M0 -2 c-12 -14 4 -18 0 0 c4 -18 18 -8 0 0" />
         <Ellipse rx={7} ry={4.5} cx={1} cy={1} fill={SCENE_COLORS.darkBrown} />
@@ -60,7 +57,7 @@ function FirstAidKit(): ReactNode {
 
 export function IssuesIllustration({ width }: IllustrationProps): ReactNode {
   return (
-    <Scene width={width} mascot={{ x: 58, y: 48, size: 108, expression: 'worried' }}>
+    <Scene width={width} mascot={{ x: 58, y: 46, size: 108, expression: 'worried' }}>
       <RainCloud />
       <Thermometer />
       <FruitFly />

@@ -1,7 +1,7 @@
 // The frame that every guide illustration is drawn in. Coordinates are in viewBox units.
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, G, Path } from 'react-native-svg';
+import Svg, { G, Path } from 'react-native-svg';
 
 import { LIGHT_PALETTE, MASCOT_COLORS } from '@/theme/palette';
 import { BORDER_WIDTH } from '@/theme/tokens';
@@ -69,11 +69,12 @@ export function Scene({ width, mascot, children, foreground }: SceneProps): Reac
   return (
     <View aria-hidden style={[styles.scene, { width, height: VIEW_BOX.height * scale }]}>
       <Layer>
-        <G fill={SCENE_COLORS.cream} stroke="none" opacity={0.5}>
-          <Path d="M68.6 148 a80 80 0 1 1 102.8 0 z" />
-          <Circle cx={22} cy={22} r={3} />
-          <Circle cx={226} cy={70} r={2.5} />
-        </G>
+        <Path
+          d="M68.6 148 a80 80 0 1 1 102.8 0 z"
+          fill={SCENE_COLORS.cream}
+          stroke="none"
+          opacity={0.55}
+        />
         <Path d="M16 148 H224 M6 148 h3 M231 148 h3" />
         {children}
       </Layer>
