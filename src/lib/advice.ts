@@ -27,8 +27,16 @@ export interface Advice {
 export const MIN_BEDDING_PCT = 25;
 const MAX_LISTED_NAME_COUNT = 3;
 
+/** Lists the heaviest lines first, so a shortened list keeps the names that matter most. */
 function formatMaterialNames(measuredLines: MeasuredLine<Portion>[]): string {
-  const names = [...new Set(measuredLines.map(({ line }) => `“${line.materialSnapshot.name}”`))];
+  const sortedNames = measuredLines
+    .map(({ line, grams }) => ({ name: `“${line.materialSnapshot.name}”`, grams }))
+    .sort(
+      (first, second) =>
+        second.grams.comparedTo(first.grams) || (first.name < second.name ? -1 : 1),
+    )
+    .map(({ name }) => name);
+  const names = [...new Set(sortedNames)];
   const unlistedCount = names.length - MAX_LISTED_NAME_COUNT;
   return formatList(
     unlistedCount > 0 ? [...names.slice(0, MAX_LISTED_NAME_COUNT), `${unlistedCount} more`] : names,

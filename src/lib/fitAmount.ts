@@ -19,8 +19,8 @@ const CANDIDATE_UNITS: Record<Unit, readonly Unit[]> = {
 };
 
 /**
- * Returns grams in the first unit that holds it to significantDigits. Grams are the finest unit,
- * so they are accepted at any precision. Returns null when no unit's range includes the amount.
+ * Returns grams in the first unit that holds it to significantDigits, or else in the finest metric
+ * unit whose range includes it. Returns null when there is none.
  */
 export function fitAmount(
   grams: Decimal,
@@ -29,15 +29,20 @@ export function fitAmount(
   significantDigits: number,
 ): LineAmount | null {
   const relativeTolerance = new Decimal(`5e-${significantDigits}`);
+  const fallbackUnit = grams.greaterThan(AMOUNT_RANGE.max) ? 'kg' : 'g';
+  let fallback: LineAmount | null = null;
   for (const unit of CANDIDATE_UNITS[line.unit]) {
     const exactAmount = grams.dividedBy(getGramsPerUnit(unit, line.materialSnapshot, options));
     const decimalPlaces = Math.max(1, significantDigits - 1 - exactAmount.e);
     const amount = exactAmount.toDecimalPlaces(Math.min(decimalPlaces, AMOUNT_RANGE.decimalPlaces));
-    const isInRange = !amount.isZero() && amount.lessThanOrEqualTo(AMOUNT_RANGE.max);
-    const isPrecise = amount.minus(exactAmount).abs().lte(exactAmount.times(relativeTolerance));
-    if (isInRange && (isPrecise || unit === 'g')) return { amount: amount.toNumber(), unit };
+    if (amount.isZero() || amount.greaterThan(AMOUNT_RANGE.max)) continue;
+
+    const lineAmount = { amount: amount.toNumber(), unit };
+    if (amount.minus(exactAmount).abs().lte(exactAmount.times(relativeTolerance)))
+      return lineAmount;
+    if (unit === fallbackUnit) fallback = lineAmount;
   }
-  return null;
+  return fallback;
 }
 
 export function describeUnfitAmount(grams: Decimal, line: Portion): string {

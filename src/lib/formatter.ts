@@ -56,7 +56,7 @@ export class Formatter {
 
   /** Like formatElementGrams, in kg from 100,000 g. */
   formatShortElementGrams(grams: Decimal): string {
-    return reducePrecision(grams).lessThan(100_000)
+    return reducePrecision(grams).toDecimalPlaces(1).lessThan(100_000)
       ? this.formatElementGrams(grams)
       : `${this.formatFixed(grams.dividedBy(1000), 1)} kg`;
   }

@@ -1,7 +1,7 @@
 // Edits to a list of mix lines. Each keeps line.position equal to the line's index.
 import { Decimal } from './decimal';
 import { AMOUNT_RANGE, MAX_LINE_COUNT } from './limits';
-import { areSnapshotsEqual } from './materials';
+import { areSnapshotsEqual, createSnapshot } from './materials';
 import { createFailure, createSuccess, type Result } from './result';
 import type { MixLine } from './schemas';
 import { UNIT_SYMBOLS } from './units';
@@ -74,4 +74,21 @@ export function moveLine(lines: readonly MixLine[], fromIndex: number, toIndex: 
   const reorderedLines = [...lines];
   reorderedLines.splice(toIndex, 0, ...reorderedLines.splice(fromIndex, 1));
   return renumberLines(reorderedLines);
+}
+
+function serializeLines(lines: readonly MixLine[]): string {
+  return JSON.stringify(
+    lines.map((line) => [
+      line.materialId,
+      createSnapshot(line.materialSnapshot),
+      line.amount,
+      line.unit,
+      line.moisturePctOverride,
+    ]),
+  );
+}
+
+/** True when both lists hold the same portions in the same order. Line ids are ignored. */
+export function areLinesEqual(first: readonly MixLine[], second: readonly MixLine[]): boolean {
+  return serializeLines(first) === serializeLines(second);
 }

@@ -13,7 +13,8 @@ export const NEVER_FEED_TOPICS: readonly NeverFeedTopic[] = [
   {
     title: 'Meat and bones',
     reason: 'They rot before worms can eat them, smell foul and draw rats and flies.',
-    keywords: 'meat beef pork chicken turkey lamb bacon ham sausage sausages steak mince bone',
+    keywords:
+      'meat beef pork chicken turkey lamb bacon ham sausage sausages steak mince bone bones',
     exceptions: 'manure poo poop droppings litter feed bedding coop',
   },
   {

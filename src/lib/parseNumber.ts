@@ -13,7 +13,7 @@ export interface NumberLocale {
 /** Code points of zero in Arabic-Indic, Persian, Devanagari, Bengali, Thai and full-width digits. */
 const ZERO_CODE_POINTS = [0x0660, 0x06f0, 0x0966, 0x09e6, 0x0e50, 0xff10];
 const DIRECTION_MARKS = /[\u200e\u200f\u061c]/g;
-const DECIMAL_MARKS = /[.,\u066b\uff0c\uff0e]/g;
+const DECIMAL_MARKS = /[.,\u066b]/g;
 
 function convertToLatinDigit(character: string): string {
   const codePoint = character.charCodeAt(0);
@@ -21,9 +21,19 @@ function convertToLatinDigit(character: string): string {
   return zero === undefined ? character : String(codePoint - zero);
 }
 
+/** Converts digits and full-width punctuation to ASCII, and removes direction marks. */
+function convertToLatinText(text: string): string {
+  return text
+    .replace(DIRECTION_MARKS, '')
+    .replace(/\uff0c/g, ',')
+    .replace(/\uff0e/g, '.')
+    .replace(/\D/g, convertToLatinDigit)
+    .trim();
+}
+
 function describeAmbiguousGrouping(text: string, locale: NumberLocale): string | null {
   const [, whole, mark, thousands] = /^([1-9]\d{0,2})([.,])(\d{3})$/.exec(text) ?? [];
-  if (mark !== locale.groupingMark) return null;
+  if (mark !== locale.groupingMark || mark === locale.decimalMark) return null;
   const decimalReading = String(Number(`${whole}.${thousands}`)).replace('.', locale.decimalMark);
   return `Do you mean ${whole}${thousands} or ${decimalReading}? Type one of those.`;
 }
@@ -47,7 +57,9 @@ function describeRangeError(
 ): string | null {
   if (value.isZero() && range.min > 0) return 'Enter more than 0.';
   if (value.decimalPlaces() > range.decimalPlaces) {
-    return `Use at most ${formatCount(range.decimalPlaces, 'decimal place')}.`;
+    return range.decimalPlaces === 0
+      ? 'Enter a whole number.'
+      : `Use at most ${formatCount(range.decimalPlaces, 'decimal place')}.`;
   }
   if (value.greaterThan(range.max)) return `Enter ${range.max} or less.`;
   if (value.lessThan(range.min)) {
@@ -61,7 +73,7 @@ export function parseNumber(
   range: NumberRange,
   locale: NumberLocale,
 ): Result<number> {
-  const latinText = text.replace(DIRECTION_MARKS, '').trim().replace(/\D/g, convertToLatinDigit);
+  const latinText = convertToLatinText(text);
   const ambiguityMessage = describeAmbiguousGrouping(latinText, locale);
   if (ambiguityMessage) return createFailure(ambiguityMessage);
 

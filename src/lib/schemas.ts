@@ -54,7 +54,7 @@ function createTextSchema(minLength: number, maxLength: number): v.GenericSchema
   );
 }
 
-function hasUniqueIds(records: { id: string }[]): boolean {
+export function hasUniqueIds(records: { id: string }[]): boolean {
   return new Set(records.map((record) => record.id)).size === records.length;
 }
 

@@ -18,11 +18,18 @@ export function getNameKey(name: string): string {
   return collapseWhitespace(name.normalize('NFKC')).toLowerCase().toUpperCase().toLowerCase();
 }
 
-/** Removes case and accents from text. */
+/** Removes case and accents from text. Final sigma is folded, so a prefix matches its word. */
 export function getSearchKey(text: string): string {
   return getNameKey(text)
     .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '');
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/ς/g, 'σ');
+}
+
+/** Returns a prefix that the singular and plural share: "berry" and "berries" give "berr". */
+function removeInflection(term: string): string {
+  const [, stem] = /^(.{4,}?)(?:y|ies)$/.exec(term) ?? /^(.{3,}?)e?s$/.exec(term) ?? [];
+  return stem ?? term;
 }
 
 /** Splits query into search keys without plural endings, so "bananas" finds "Banana peels". */
@@ -30,7 +37,7 @@ export function getSearchTerms(query: string): string[] {
   return getSearchKey(query)
     .split(/[\s,]+/)
     .filter((term) => term !== '')
-    .map((term) => term.replace(/^(.{3,}?)e?s$/, '$1'));
+    .map(removeInflection);
 }
 
 export function formatCount(count: number, singularNoun: string): string {

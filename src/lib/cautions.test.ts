@@ -1,0 +1,15 @@
+import { buildCustomMaterial } from '../../dev/builders';
+import { getSortedCautions, hasAlwaysHighCaution } from './cautions';
+import { CAUTIONS } from './schemas';
+
+it('treats exactly the five high-severity cautions as always high', () => {
+  const alwaysHigh = CAUTIONS.filter((caution) =>
+    hasAlwaysHighCaution(buildCustomMaterial({ cautions: [caution] })),
+  );
+  expect(alwaysHigh).toEqual(['ammonia', 'dewormer', 'salinity', 'irritant', 'highFat']);
+});
+
+it('sorts cautions from most to least harmful', () => {
+  const material = buildCustomMaterial({ cautions: ['compaction', 'overheating', 'ammonia'] });
+  expect(getSortedCautions(material)).toEqual(['ammonia', 'overheating', 'compaction']);
+});
