@@ -10,10 +10,16 @@ import { listRecoveryKeys } from './storage/recoveryKeys';
 import type { AppThunk } from './store';
 
 const RESET_FAILURE = createFailure('Could not delete everything. Try again.');
+const READ_ONLY_FAILURE = createFailure(
+  'Nothing was deleted, because Wormwell could not read everything that is stored.',
+);
 
 /** Deletes everything but the settings. Stops at the first write that fails. */
 export function resetCustomData(): AppThunk<Result<null>> {
-  return (dispatch, _getState, { storage }) => {
+  return (dispatch, getState, { storage }) => {
+    if (getState().storageStatus.readOnlyKeys.some((key) => key !== 'settings')) {
+      return READ_ONLY_FAILURE;
+    }
     const actions = [
       recipesCleared(),
       materialsCleared(),

@@ -9,6 +9,7 @@ import {
   DEFAULT_SETTINGS,
   draftSchema,
   EMPTY_DRAFT,
+  hasUniqueIds,
   mixLineSchema,
   recentMaterialSchema,
   recipeSchema,
@@ -52,19 +53,20 @@ function decodeRecords<Entry extends { id: string }>(
   if (!Array.isArray(json)) return { value: [], isIntact: false };
   const recordsById = new Map<string, Entry>();
   for (const candidate of json.slice(0, maxCount)) {
-    const result = v.safeParse(schema, candidate, { abortEarly: true });
-    if (result.success && !recordsById.has(result.output.id)) {
-      recordsById.set(result.output.id, result.output);
+    // v.is keeps the parsed record. Retaining v.parse's copy too slows a large store's load.
+    if (v.is(schema, candidate) && !recordsById.has(candidate.id)) {
+      recordsById.set(candidate.id, candidate);
     }
   }
   return { value: [...recordsById.values()], isIntact: recordsById.size === json.length };
 }
 
-function validateChangedRecords<Entry>(
+function validateChangedRecords<Entry extends { id: string }>(
   schema: v.GenericSchema<Entry>,
   records: Entry[],
   previousRecords: Entry[],
 ): Entry[] {
+  if (!hasUniqueIds(records)) throw new Error('records holds a duplicate id');
   const validRecords = new Set(previousRecords);
   return records.map((record) => (validRecords.has(record) ? record : v.parse(schema, record)));
 }

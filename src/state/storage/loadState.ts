@@ -1,5 +1,7 @@
 // Reads storage at launch. A value that was not read, or not copied to a recovery key, is never
 // overwritten.
+import { areLinesEqual } from '@/lib/mixLines';
+import type { DraftMix } from '@/lib/schemas';
 import type { KeyValueStorage } from '@/services/types';
 
 import { CODECS, STORED_KEYS, type Decoded, type StoredKey, type StoredState } from './codecs';
@@ -83,6 +85,16 @@ function checkSchemaVersion(storage: KeyValueStorage): LaunchWarning | null {
   return rawVersion === null && hasSentinel ? 'discarded' : null;
 }
 
+/**
+ * Sets dirty on a draft whose lines its source recipe does not hold. The stored flag is stale when
+ * recipes was written and the write of draft that follows it failed or was interrupted.
+ */
+function reconcileDraft({ draft, recipes }: StoredState): DraftMix {
+  if (draft.dirty) return draft;
+  const savedLines = recipes.find(({ id }) => id === draft.sourceRecipeId)?.lines ?? [];
+  return { ...draft, dirty: !areLinesEqual(draft.lines, savedLines) };
+}
+
 function createReadOnlyResult(launchWarning: LaunchWarning): LoadResult {
   return { state: DEFAULT_STATE, readOnlyKeys: STORED_KEYS, launchWarning };
 }
@@ -106,7 +118,7 @@ export function loadState(storage: KeyValueStorage): LoadResult {
     }
   }
   return {
-    state,
+    state: { ...state, draft: reconcileDraft(state) },
     readOnlyKeys,
     launchWarning: readOnlyKeys.length > 0 ? 'unreadable' : launchWarning,
   };
