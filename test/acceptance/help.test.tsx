@@ -16,7 +16,7 @@ it('check 12: all six guides open from the Help tab and show content', async () 
   await press('Help');
 
   for (const [title, content] of EXPECTED_CONTENT) {
-    await press(title);
+    await press(new RegExp(`^${title}\\.`));
     expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
     expect(screen.getByText(content)).toBeOnTheScreen();
     await press('Back');

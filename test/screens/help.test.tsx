@@ -97,9 +97,9 @@ describe('navigation within a guide', () => {
 
   it('returns to the index from the next guide', async () => {
     await renderApp(createFakeServices(), '/help');
-    await press('Browns');
+    await press(/^Browns\./);
 
-    await press('Next guide: Greens');
+    await press(/^Next guide: Greens/);
     expect(screen).toHavePathname('/guide/greens');
     await press('Back');
 
@@ -109,7 +109,7 @@ describe('navigation within a guide', () => {
   it('links the last guide to the first', async () => {
     await renderGuide('issues');
 
-    await press('Back to the start: Overview');
+    await press(/^Back to the start: Overview/);
 
     expect(screen).toHavePathname('/guide/overview');
   });
@@ -117,7 +117,7 @@ describe('navigation within a guide', () => {
   it('opens the sheet of a listed material', async () => {
     await renderGuide('browns');
 
-    await press(/^Shredded cardboard, dry, C:N 563/);
+    await press(/^Shredded cardboard, dry, Brown, C:N 563/);
 
     expect(screen).toHavePathnameWithParams('/sheets/material?id=b-cardboard');
   });
@@ -148,7 +148,7 @@ describe('figures', () => {
       await renderGuide('overview', { targetRatio, defaultUnit: 'oz' });
 
       for (const { title } of GUIDES.slice(1)) {
-        await press(`Next guide: ${title}`);
+        await press(/^Next guide: /);
         expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
       }
     },

@@ -30,8 +30,7 @@ export function GuideCard({
   return (
     <Pressable
       role="link"
-      aria-label={overline ? `${overline}: ${title}` : title}
-      accessibilityHint={summary}
+      aria-label={overline ? `${overline}: ${title}. ${summary}` : `${title}. ${summary}`}
       onPress={onPress}
       style={({ pressed }) => [styles.link, pressed && styles.pressed]}
     >

@@ -9,7 +9,7 @@ import type { MixOptions, Unit } from '@/lib/schemas';
 import { calculateMixTotals, type MixTotals } from '@/lib/totals';
 import { isUsCustomaryUnit } from '@/lib/units';
 
-export const EXAMPLE_GREEN_ID = 'f-kitchen-scraps';
+const EXAMPLE_GREEN_ID = 'f-kitchen-scraps';
 export const EXAMPLE_BROWN_ID = 'b-cardboard';
 
 function getValueOrThrow<Value>(result: Result<Value>): Value {
