@@ -3,7 +3,7 @@ import * as v from 'valibot';
 
 import { countUtf8Bytes } from '../fileNames';
 import { createFailure, createSuccess, type Failure, type Result } from '../result';
-import { customMaterialSchema, recipeSchema, settingsSchema } from '../schemas';
+import { customMaterialSchema, hasUniqueIds, recipeSchema, settingsSchema } from '../schemas';
 import { formatList } from '../text';
 
 const BACKUP_FORMAT = 'wormwell-backup';
@@ -104,7 +104,9 @@ export function parseBackup(text: string): Result<Backup> {
   if (v.is(newerHeaderSchema, json)) return NEWER_FILE_FAILURE;
 
   const result = v.safeParse(backupSchema, json, { abortEarly: true });
-  return result.success
-    ? createSuccess(result.output)
-    : createDamageFailure(describeIssue(result.issues[0]));
+  if (!result.success) return createDamageFailure(describeIssue(result.issues[0]));
+  const backup = result.output;
+  return hasUniqueIds(backup.materials) && hasUniqueIds(backup.recipes)
+    ? createSuccess(backup)
+    : createDamageFailure('it lists the same recipe or material twice');
 }

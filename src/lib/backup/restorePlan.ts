@@ -69,7 +69,6 @@ function mergeRecords<Entry extends NamedRecord>(
     const name = usedNameKeys.has(getNameKey(record.name))
       ? createUniqueName(record.name, RESTORED_LABEL, maxNameLength, allNameKeys)
       : record.name;
-    usedIds.add(id);
     allNameKeys.add(getNameKey(name));
     if (isNameUnique) usedNameKeys.add(getNameKey(name));
 
@@ -88,7 +87,7 @@ function remapMaterialIds(recipe: Recipe, finalIds: ReadonlyMap<string, string>)
   return { ...recipe, lines };
 }
 
-/** createId must return an id that no record has. */
+/** The ids in backup must be unique, and createId must return an id that no record has. */
 export function planRestore(
   backup: Collections,
   stored: Collections,

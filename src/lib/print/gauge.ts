@@ -33,7 +33,7 @@ export function renderGauge(ratio: number | null, targetRatio: number): Markup {
 <path d="M${getX(targetRatio)} 24 v14" stroke="#fff" stroke-width="3"/>
 ${ratio !== null && markup`<path class="marker" d="${getMarkerPath(ratio)}"/>`}
 ${tickLabels}
-<text x="${TRACK_X - 6}" y="69" text-anchor="start">More greens</text>
-<text x="${TRACK_X + TRACK_WIDTH + 6}" y="69" text-anchor="end">More browns</text>
+<text x="${TRACK_X - 6}" y="69" text-anchor="start">Greener</text>
+<text x="${TRACK_X + TRACK_WIDTH + 6}" y="69" text-anchor="end">Browner</text>
 </svg>`;
 }

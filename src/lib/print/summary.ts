@@ -32,7 +32,7 @@ export function renderSummary(report: RecipeReport, formatter: Formatter): Marku
 </div>
 <div class="gauge">
 ${renderGauge(totals.ratio?.toNumber() ?? null, targetRatio)}
-<p><b>Target ${targetRatio} : 1</b> · band ${band.min} to ${band.max}</p>
+<p><b>Target ${targetRatio} : 1</b> · safe from ${band.min} to ${band.max}</p>
 ${isJustOutsideBand(totals.ratio, targetRatio) && markup`<p>Just outside the worm-safe band</p>`}
 </div>
 </div>
