@@ -1,4 +1,5 @@
 // In-memory stand-ins for the device services.
+import { createUniqueFileName } from '@/lib/fileNames';
 import type {
   DeviceLocale,
   ExportFile,
@@ -72,12 +73,18 @@ export class FakeExporter {
   savedFiles: ExportFile[] = [];
   sharedFiles: ExportFile[] = [];
   pickOutcome: PickOutcome = { status: 'cancelled' };
+  pickCount = 0;
+  /** saveFile waits for it, as it waits for the user to choose a location. */
+  locationChoice = Promise.resolve();
 
   async saveFile(file: ExportFile) {
+    await this.locationChoice;
     this.throwIfFailing();
     if (this.behavior === 'cancel') return { status: 'cancelled' } as const;
-    this.savedFiles.push(file);
-    return { status: 'saved', fileName: file.fileName } as const;
+    const existingNames = this.savedFiles.map(({ fileName }) => fileName);
+    const fileName = createUniqueFileName(file.fileName, existingNames);
+    this.savedFiles.push({ ...file, fileName });
+    return { status: 'saved', fileName } as const;
   }
 
   async shareFile(file: ExportFile) {
@@ -86,6 +93,7 @@ export class FakeExporter {
   }
 
   async pickTextFile() {
+    this.pickCount += 1;
     this.throwIfFailing();
     return this.pickOutcome;
   }
