@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { parseBackup, serializeBackup } from '@/lib/backup/backupFile';
 import { BUILT_IN_MATERIALS } from '@/lib/library';
