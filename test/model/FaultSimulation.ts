@@ -28,28 +28,13 @@ export class FaultSimulation {
   private lastCorruptTextByKey = new Map<string, string>();
 
   /** The process dies after writeCountBeforeDeath writes, unless that is null. */
-  runAction({ action, failingWriteKeys, writeCountBeforeDeath }) {
+  runActions({ actions, failingWriteKeys, writeCountBeforeDeath }) {
     const maxWriteCount = this.storage.writtenKeys.length + (writeCountBeforeDeath ?? Infinity);
     const isFailingKey = createKeyMatcher(failingWriteKeys);
     this.storage.shouldFailWrite = (key) =>
       isFailingKey(key) || this.storage.writtenKeys.length >= maxWriteCount;
 
-    const previousState = this.store.getState();
-    const unsavedKeys = new Set(previousState.storageStatus.readOnlyKeys);
-    const unsubscribe = this.store.subscribe(() => {
-      const { lastWriteFailure } = this.store.getState().storageStatus;
-      if (lastWriteFailure !== previousState.storageStatus.lastWriteFailure)
-        unsavedKeys.add(lastWriteFailure.key);
-    });
-    const confirmation = performUserAction(this.store, action);
-    unsubscribe();
-
-    const state = this.store.getState();
-    for (const key of AUTOSAVED_KEYS) {
-      if (state[key] !== previousState[key] && !unsavedKeys.has(key))
-        this.confirmed[key] = state[key];
-    }
-    if (confirmation) this.recordConfirmation(confirmation);
+    actions.forEach((action) => this.runAction(action));
     if (writeCountBeforeDeath !== null)
       this.restart({ corruption: null, failingReadKeys: [], failingWriteKeys: [] });
   }
@@ -67,6 +52,25 @@ export class FaultSimulation {
     storage.values = new Map(this.storage.values);
     storage.isSentinelPresent = this.storage.isSentinelPresent;
     return { storage, state: launchStore(storage).getState() };
+  }
+
+  private runAction(action) {
+    const previousState = this.store.getState();
+    const unsavedKeys = new Set(previousState.storageStatus.readOnlyKeys);
+    const unsubscribe = this.store.subscribe(() => {
+      const { lastWriteFailure } = this.store.getState().storageStatus;
+      if (lastWriteFailure !== previousState.storageStatus.lastWriteFailure)
+        unsavedKeys.add(lastWriteFailure.key);
+    });
+    const confirmation = performUserAction(this.store, action);
+    unsubscribe();
+
+    const state = this.store.getState();
+    for (const key of AUTOSAVED_KEYS) {
+      if (state[key] !== previousState[key] && !unsavedKeys.has(key))
+        this.confirmed[key] = state[key];
+    }
+    if (confirmation) this.recordConfirmation(confirmation);
   }
 
   private recordConfirmation(confirmation: Confirmation) {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { balanceLine } from '@/lib/balanceLine';
 import { Decimal } from '@/lib/decimal';

@@ -1,5 +1,5 @@
 // Generators of valid materials, lines and options.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { BUILT_IN_MATERIALS } from '@/lib/library';
 import { deriveNitrogenPct } from '@/lib/materialForm';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createHint, createHintCandidate, suggestHints } from '@/lib/hint';
 import { addLine } from '@/lib/mixLines';
