@@ -2,7 +2,7 @@ import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet, useColorScheme, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
@@ -32,7 +32,7 @@ function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
     <PaperProvider theme={theme}>
       <StatusBar style={barContentStyle} />
       <NavigationBar style={barContentStyle} />
-      {children}
+      <View style={[styles.root, { backgroundColor: theme.colors.background }]}>{children}</View>
     </PaperProvider>
   );
 }

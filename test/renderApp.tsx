@@ -3,6 +3,7 @@ import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-librar
 
 import { AppProviders } from '@/AppProviders';
 
+import { createLabelPattern } from '../dev/labelPattern';
 import { createFakeServices } from './fakes';
 
 export async function advanceTime(milliseconds = 400) {
@@ -27,9 +28,13 @@ export async function restartApp(
   await renderApp(services, initialUrl);
 }
 
+export function getControl(label: string | RegExp) {
+  return screen.getAllByLabelText(createLabelPattern(label)).at(-1)!;
+}
+
 /** Presses the topmost control whose accessible label matches label. */
 export async function press(label: string | RegExp) {
-  fireEvent.press(screen.getAllByLabelText(label).at(-1)!);
+  fireEvent.press(getControl(label));
   await advanceTime(50);
 }
 

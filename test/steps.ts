@@ -2,8 +2,9 @@
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 
 import { buildDraft, type LineSpec } from '../dev/builders';
+import { createMaterialRowPattern } from '../dev/labelPattern';
 import { createFakeServices } from './fakes';
-import { advanceTime, press, renderApp, typeText } from './renderApp';
+import { advanceTime, getControl, press, renderApp, typeText } from './renderApp';
 
 export function renderMix(...lines: LineSpec[]) {
   return renderApp(createFakeServices({ draft: buildDraft(...lines) }));
@@ -12,7 +13,7 @@ export function renderMix(...lines: LineSpec[]) {
 export async function chooseMaterial(name: string) {
   await press('Choose a material');
   await typeText('Search materials', name);
-  await press(new RegExp(`^${name}, C:N`));
+  await press(createMaterialRowPattern(name));
 }
 
 export async function chooseUnit(unitName: string) {
@@ -83,7 +84,7 @@ export function getHighlightedSteps() {
 
 /** Two presses before the first has rendered. */
 export async function pressTwice(label: string | RegExp) {
-  const control = screen.getAllByLabelText(label).at(-1)!;
+  const control = getControl(label);
   act(() => {
     fireEvent.press(control);
     fireEvent.press(control);

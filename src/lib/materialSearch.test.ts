@@ -61,3 +61,7 @@ it('lists a custom material under Custom and under its category', () => {
 it('treats regular expression syntax as text', () => {
   expect(searchNames('.*')).toEqual([]);
 });
+
+it('ranks a name that starts with the query above one that contains it', () => {
+  expect(searchNames('vegetable scraps')[0]).toBe('Vegetable scraps');
+});

@@ -31,11 +31,13 @@ function startsWords(key: string, terms: readonly string[]): boolean {
 }
 
 function getMatchRank(entry: MaterialIndexEntry, terms: readonly string[]): number {
-  if (startsWords(entry.nameKey, terms)) return 0;
-  return startsWords(entry.nameAndAliasKey, terms) ? 1 : 2;
+  if (startsWords(entry.nameKey, terms)) {
+    return terms.some((term) => entry.nameKey.startsWith(term)) ? 0 : 1;
+  }
+  return startsWords(entry.nameAndAliasKey, terms) ? 2 : 3;
 }
 
-/** Returns matches at the start of a name's word first, then of an alias's word, then the rest. */
+/** Ranks matches at the start of the name, of a word in it, of an alias's word, then the rest. */
 export function searchMaterials(
   index: readonly MaterialIndexEntry[],
   query: string,

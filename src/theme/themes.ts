@@ -1,4 +1,5 @@
-import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
+// Importing MD3LightTheme or MD3DarkTheme would bundle every Paper component.
+import { DefaultTheme, useTheme, type MD3Theme } from 'react-native-paper';
 
 import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from './palette';
 
@@ -8,11 +9,12 @@ export interface AppTheme extends MD3Theme {
   colors: MD3Theme['colors'] & Palette;
 }
 
-function createTheme(baseTheme: MD3Theme, palette: Palette): AppTheme {
+function createTheme(palette: Palette, isDark: boolean): AppTheme {
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: isDark,
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       ...palette,
       onPrimary: palette.onAccent,
       onBackground: palette.onSurface,
@@ -22,8 +24,8 @@ function createTheme(baseTheme: MD3Theme, palette: Palette): AppTheme {
 }
 
 export const THEMES: Record<ThemeMode, AppTheme> = {
-  light: createTheme(MD3LightTheme, LIGHT_PALETTE),
-  dark: createTheme(MD3DarkTheme, DARK_PALETTE),
+  light: createTheme(LIGHT_PALETTE, false),
+  dark: createTheme(DARK_PALETTE, true),
 };
 
 export function useAppTheme(): AppTheme {

@@ -98,7 +98,7 @@ const useStyles = createThemedStyles((colors) => ({
     overflow: 'hidden',
     borderRadius: RADIUS.hero,
     borderWidth: BORDER_WIDTH.outline,
-    borderColor: colors.outline,
+    borderColor: colors.controlOutline,
     backgroundColor: colors.background,
     boxShadow: createOffsetShadow(SHADOW_OFFSET.hero, colors.shadow),
   },

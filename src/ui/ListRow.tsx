@@ -44,9 +44,8 @@ export function ListRow({ onPress, icon, trailing, isChecked, ...text }: ListRow
   return (
     <Pressable
       role={isChecked === undefined ? 'button' : 'radio'}
-      aria-label={text.title}
+      aria-label={text.description ? `${text.title}. ${text.description}` : text.title}
       aria-checked={isChecked}
-      accessibilityHint={text.description}
       onPress={onPress}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >

@@ -32,6 +32,7 @@ interface ModalSheetProps {
   children: ReactNode;
 }
 
+const LONG_TITLE_LENGTH = 24;
 const ENTRY_OFFSET = 240;
 const DISMISS_DISTANCE = 110;
 const DISMISS_VELOCITY = 900;
@@ -90,7 +91,12 @@ export function ModalSheet({
             <View collapsable={false}>
               <View style={styles.handle} />
               <View style={styles.header}>
-                <AppText variant="heading" role="heading" numberOfLines={2} style={styles.title}>
+                <AppText
+                  variant={title.length > LONG_TITLE_LENGTH ? 'subheading' : 'heading'}
+                  role="heading"
+                  maxFontSizeMultiplier={1.4}
+                  style={styles.title}
+                >
                   {title}
                 </AppText>
                 <IconButton
@@ -102,7 +108,7 @@ export function ModalSheet({
               </View>
             </View>
           </GestureDetector>
-          {layout === 'fit' && <ScrollView {...scrollProps} />}
+          {layout === 'fit' && <ScrollView tabIndex={0} {...scrollProps} />}
           {layout === 'form' && (
             <KeyboardAwareScrollView bottomOffset={FOCUSED_FIELD_OFFSET} {...scrollProps} />
           )}

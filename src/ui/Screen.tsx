@@ -25,7 +25,9 @@ interface ScreenHeaderProps {
   actions?: ReactNode;
 }
 
+/** A title above the first length uses smaller type, and above the second takes its own row. */
 const LONG_TITLE_LENGTH = 14;
+const FULL_WIDTH_TITLE_LENGTH = 28;
 
 export function ScreenHeader({
   overline,
@@ -34,20 +36,27 @@ export function ScreenHeader({
   actions,
 }: ScreenHeaderProps): ReactNode {
   const styles = useStyles();
+  const hasOwnRow = title.length > FULL_WIDTH_TITLE_LENGTH;
+  const heading = (
+    <AppText variant={title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'} role="heading">
+      {title}
+    </AppText>
+  );
   return (
     <View style={styles.header}>
-      {hasBackButton && (
-        <IconButton icon={ArrowLeft} accessibilityLabel="Back" onPress={navigateBack} />
-      )}
-      <View style={[styles.titles, hasBackButton && styles.titlesAfterButton]}>
-        <AppText variant="label" color="primaryText" maxFontSizeMultiplier={1.4}>
-          {overline}
-        </AppText>
-        <AppText variant={title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'} role="heading">
-          {title}
-        </AppText>
+      <View style={styles.headerRow}>
+        {hasBackButton && (
+          <IconButton icon={ArrowLeft} accessibilityLabel="Back" onPress={navigateBack} />
+        )}
+        <View style={[styles.titles, hasBackButton && styles.titlesAfterButton]}>
+          <AppText variant="label" color="primaryText" maxFontSizeMultiplier={1.4}>
+            {overline}
+          </AppText>
+          {!hasOwnRow && heading}
+        </View>
+        {actions}
       </View>
-      {actions}
+      {hasOwnRow && heading}
     </View>
   );
 }
@@ -88,7 +97,8 @@ export function SectionLabel({ children }: { children: string }): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingTop: 10 },
+  header: { gap: SPACING.sm, paddingTop: 10 },
+  headerRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   titles: { flex: 1 },
   titlesAfterButton: { marginLeft: SPACING.xs },
   content: { gap: SPACING.gap, paddingHorizontal: SPACING.gutter },

@@ -34,7 +34,7 @@ it('check 6: a recipe keeps its ratio after its custom material is deleted', asy
   await press('Close');
 
   await press('Recipes');
-  await press(/^Bin A, ratio/);
+  await press(/^Bin A, 37/);
   expect(getSummary().ratio).toBe('37.0');
   expect(screen.getByTestId('recipe-line')).toHaveTextContent(/^X\(deleted material\)/);
 });

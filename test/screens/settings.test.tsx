@@ -66,7 +66,7 @@ describe.each([
 it('displays the band for the target', async () => {
   await openSettings();
   await press('Raise the target');
-  expect(screen.getByText('Worm-safe from 36 to 51')).toBeOnTheScreen();
+  expect(screen.getByText('Worm-safe 36–51')).toBeOnTheScreen();
 });
 
 it.each([

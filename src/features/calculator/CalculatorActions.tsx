@@ -7,6 +7,7 @@ import { useAppSelector } from '@/state/hooks';
 import { selectIsDraftUnsaved, selectMixTotals } from '@/state/selectors';
 import { Button } from '@/ui/Button';
 import { ButtonRow } from '@/ui/ButtonRow';
+import { useIsNarrow } from '@/ui/useIsNarrow';
 
 const HINT_LABELS = {
   empty: 'Hint',
@@ -18,18 +19,19 @@ const HINT_LABELS = {
 export function CalculatorActions(): ReactNode {
   const status = useAppSelector((state) => selectMixTotals(state).status);
   const isUnsaved = useAppSelector(selectIsDraftUnsaved);
+  const isNarrow = useIsNarrow();
   const isSafe = status === 'safe';
   return (
     <ButtonRow>
       <Button
         label={HINT_LABELS[status]}
-        icon={Lightbulb}
+        icon={isNarrow ? undefined : Lightbulb}
         variant={isSafe ? 'secondary' : 'primary'}
         onPress={() => router.navigate('/sheets/hint')}
       />
       <Button
         label="Save recipe"
-        icon={Bookmark}
+        icon={isNarrow ? undefined : Bookmark}
         variant={isSafe && isUnsaved ? 'primary' : 'secondary'}
         onPress={() => router.navigate('/sheets/save-recipe')}
       />

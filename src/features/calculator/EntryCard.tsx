@@ -1,7 +1,7 @@
 // Each control selects its own state, so a keystroke renders only the amount and the preview.
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/services/ServicesContext';
 import { submitEntry } from '@/state/draftThunks';
@@ -11,6 +11,8 @@ import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { SPACING } from '@/theme/tokens';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
+import { useColumnStyle } from '@/ui/useColumnStyle';
+import { useIsNarrow } from '@/ui/useIsNarrow';
 
 import { UnitSelect } from '../mix/UnitSelect';
 import { AmountField } from './AmountField';
@@ -18,13 +20,14 @@ import { EntryMessage } from './EntryPreview';
 import { GuidedHighlight } from './GuidedHighlight';
 import { MaterialSelect } from './MaterialSelect';
 
-const MIN_AMOUNT_WIDTH = 80;
+const MIN_AMOUNT_WIDTH = 72;
 
 function AddButton(): ReactNode {
   const dispatch = useAppDispatch();
   const { locale } = useServices();
   const canAdd = useAppSelector((state) => selectEntryAddition(state, locale)?.isOk === true);
 
+  const isNarrow = useIsNarrow();
   const isGuideEnabled = useAppSelector((state) => state.settings.guideEnabled);
 
   function handlePress(): void {
@@ -36,7 +39,7 @@ function AddButton(): ReactNode {
     <Button
       label="Add"
       variant="primary"
-      icon={Plus}
+      icon={isNarrow ? undefined : Plus}
       isDisabled={!canAdd}
       onPress={handlePress}
       style={isGuideEnabled && styles.highlightedButton}
@@ -47,17 +50,14 @@ function AddButton(): ReactNode {
 export const EntryCard = memo(function EntryCard(): ReactNode {
   const dispatch = useAppDispatch();
   const unit = useAppSelector(selectEntryUnit);
-  const { fontScale } = useWindowDimensions();
+  const amountStyle = useColumnStyle(MIN_AMOUNT_WIDTH);
   return (
     <Card style={styles.card}>
       <GuidedHighlight step="selectMaterial">
         <MaterialSelect />
       </GuidedHighlight>
       <View style={styles.row}>
-        <GuidedHighlight
-          step="enterAmount"
-          style={[styles.amount, { flexBasis: MIN_AMOUNT_WIDTH * fontScale }]}
-        >
+        <GuidedHighlight step="enterAmount" style={amountStyle}>
           <AmountField />
         </GuidedHighlight>
         <UnitSelect value={unit} onChange={(chosenUnit) => dispatch(unitChosen(chosenUnit))} />
@@ -73,7 +73,7 @@ export const EntryCard = memo(function EntryCard(): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: 10, padding: SPACING.gap },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  amount: { flexGrow: 1 },
+
   // The highlight takes the place of the shadow.
   highlightedButton: { boxShadow: 'none' },
 });

@@ -11,6 +11,7 @@ import { SPACING } from '@/theme/tokens';
 import { AppText } from '@/ui/AppText';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
+import { useColumnStyle } from '@/ui/useColumnStyle';
 
 interface HintCardProps {
   hint: Hint;
@@ -19,6 +20,7 @@ interface HintCardProps {
 }
 
 export function HintCard({ hint, isPrimary, onAdd }: HintCardProps): ReactNode {
+  const textStyle = useColumnStyle(140);
   const formatter = useFormatter();
   const options = useAppSelector(selectMixOptions);
   const { materialId, materialSnapshot, roundedAmount } = hint;
@@ -42,7 +44,7 @@ export function HintCard({ hint, isPrimary, onAdd }: HintCardProps): ReactNode {
   const equivalents = listHintEquivalents(hint, options, formatter).join(' or ');
   return (
     <Card style={styles.card}>
-      <View style={styles.text}>
+      <View style={textStyle}>
         <AppText variant="numberLarge">{amountText}</AppText>
         <AppText variant="bodyBold">{materialSnapshot.name}</AppText>
         <AppText variant="small" color="onSurfaceVariant">
@@ -67,7 +69,12 @@ export function HintCard({ hint, isPrimary, onAdd }: HintCardProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: 11, paddingHorizontal: 14 },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingVertical: 11,
+    paddingHorizontal: 14,
+  },
   explanation: { gap: 2, paddingVertical: SPACING.gap },
-  text: { flex: 1 },
 });

@@ -29,10 +29,10 @@ import { ModalSheet } from '@/ui/ModalSheet';
 import { Notice } from '@/ui/Notice';
 import { useSheet } from '@/ui/useSheet';
 
+import { FEEDING_LIMIT } from '../help/sharedFacts';
 import { HintCard } from './HintCard';
 
-const GREENS_ADVICE =
-  'A brown mix is slow but harmless, and normal for new bedding. Worms eat at most about half their weight a day, so spread the amount over several feeds.';
+const GREENS_ADVICE = `A brown mix is slow but harmless, and normal for new bedding. ${FEEDING_LIMIT}, so spread the amount over several feeds.`;
 
 function getTitle({ status }: Balance, direction: HintDirection | null): string {
   if (status === 'empty') return 'Add bedding or food';
@@ -106,11 +106,13 @@ export function HintSheet(): ReactNode {
       }
     >
       {direction === 'greens' && <Notice tone="info" icon={Hourglass} text={GREENS_ADVICE} />}
-      <AppText color="onSurfaceVariant">
-        {isSafe ? 'To fine-tune it, any' : 'Any'} one of these brings the mix from{' '}
-        <Strong>{formatter.formatRatio(totals.ratio)}</Strong> to{' '}
-        <Strong>{options.targetRatio}</Strong>.
-      </AppText>
+      {hints.some(({ roundedAmount }) => roundedAmount.isOk) && (
+        <AppText color="onSurfaceVariant">
+          {isSafe ? 'To fine-tune it, any' : 'Any'} one of these brings the mix from{' '}
+          <Strong>{formatter.formatRatio(totals.ratio)}</Strong> to{' '}
+          <Strong>{options.targetRatio}</Strong>.
+        </AppText>
+      )}
       {hints.map((hint, index) => (
         <HintCard
           key={hint.materialId}

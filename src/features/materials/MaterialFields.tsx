@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { NITROGEN_PCT_RANGE } from '@/lib/limits';
 import {
@@ -18,6 +18,7 @@ import { ListCard } from '@/ui/Card';
 import { ChipGroup } from '@/ui/Chip';
 import { SwitchRow } from '@/ui/ListRow';
 import { NumberField, TextField, type TextFieldProps } from '@/ui/TextField';
+import { useColumnStyle } from '@/ui/useColumnStyle';
 
 import { MaterialTagLabel } from './MaterialTagLabel';
 
@@ -55,10 +56,7 @@ export function MaterialFields({
 }: MaterialFieldsProps): ReactNode {
   const formatter = useFormatter();
   const cupGrams = useAppSelector((state) => state.settings.cupGrams);
-  const columnStyle = [
-    styles.column,
-    { flexBasis: MIN_COLUMN_WIDTH * useWindowDimensions().fontScale },
-  ];
+  const columnStyle = useColumnStyle(MIN_COLUMN_WIDTH);
   const derivedPct = cnRatio === null ? null : deriveNitrogenPct(cnRatio);
   const derivedText =
     derivedPct !== null && derivedPct <= NITROGEN_PCT_RANGE.max
@@ -153,5 +151,4 @@ export function MaterialFields({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: SPACING.gap },
-  column: { flexGrow: 1 },
 });

@@ -12,6 +12,7 @@ import { SPACING } from '@/theme/tokens';
 import { AppText } from '@/ui/AppText';
 import { CardSegment } from '@/ui/Card';
 import { IconButton } from '@/ui/IconButton';
+import { useColumnStyle } from '@/ui/useColumnStyle';
 
 import { MaterialTagLabel } from './MaterialTagLabel';
 import { openMaterialEditor } from './openMaterialEditor';
@@ -42,6 +43,7 @@ export const MaterialRow = memo(function MaterialRow({
   onSelect,
 }: MaterialRowProps): ReactNode {
   const styles = useStyles();
+  const textStyle = useColumnStyle(100);
   const cnRatioText = formatCnRatio(material, useFormatter());
   const tag = getMaterialTag(material);
   const description = describeMaterial(material);
@@ -49,17 +51,20 @@ export const MaterialRow = memo(function MaterialRow({
     <CardSegment isFirst={isFirst} isLast={isLast} style={styles.row}>
       <Pressable
         role="button"
-        aria-label={`${material.name}, C:N ${cnRatioText}, ${TAG_LABELS[tag]}, ${description}`}
+        aria-label={`${material.name}, ${description}, C:N ${cnRatioText}, ${TAG_LABELS[tag]}`}
         onPress={() => onSelect(material.id)}
         style={({ pressed }) => [styles.main, pressed && styles.pressed]}
       >
-        <View style={styles.text}>
+        <View style={textStyle}>
           <AppText variant="bodyBold">{material.name}</AppText>
           <AppText variant="small" color="onSurfaceVariant">
             {description}
           </AppText>
         </View>
         <AppText variant="number" maxFontSizeMultiplier={1.3} style={styles.cnRatio}>
+          <AppText variant="numberSmall" color="onSurfaceVariant" maxFontSizeMultiplier={1.3}>
+            {'C:N\n'}
+          </AppText>
           {cnRatioText}
         </AppText>
         <MaterialTagLabel tag={tag} />
@@ -80,12 +85,13 @@ const useStyles = createThemedStyles((colors) => ({
   main: {
     flex: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: SPACING.sm,
     paddingLeft: 14,
     paddingVertical: 9,
   },
   pressed: { backgroundColor: colors.pressed },
-  text: { flex: 1 },
-  cnRatio: { fontSize: 15 },
+
+  cnRatio: { fontSize: 15, lineHeight: 16, textAlign: 'right' },
 }));

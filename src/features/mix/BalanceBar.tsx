@@ -20,10 +20,7 @@ interface BalanceBarProps {
 }
 
 /** The ratio and status on one line. */
-export function BalanceBar({
-  balance: { ratio, status },
-  name,
-}: BalanceBarProps): ReactNode {
+export function BalanceBar({ balance: { ratio, status }, name }: BalanceBarProps): ReactNode {
   const styles = useStyles();
   const { colors } = useAppTheme();
   const ratioText = useFormatter().formatRatio(ratio);

@@ -6,6 +6,7 @@ import type { MaterialTag } from '@/lib/materials';
 import { useAppTheme } from '@/theme/themes';
 import { SPACING } from '@/theme/tokens';
 import { AppText } from '@/ui/AppText';
+import { useColumnStyle } from '@/ui/useColumnStyle';
 
 import { TAG_COLORS } from './statusAppearance';
 
@@ -21,7 +22,7 @@ export function describeLine({
   details,
   isMaterialDeleted,
 }: LineSummaryProps): string {
-  return [name, isMaterialDeleted && DELETED_MATERIAL_LABEL, amount, weight, details]
+  return [name, isMaterialDeleted && DELETED_MATERIAL_LABEL, details, amount, weight]
     .filter(Boolean)
     .join(', ');
 }
@@ -35,9 +36,10 @@ export function LineSummary({
   isMaterialDeleted,
 }: LineSummaryProps): ReactNode {
   const { colors } = useAppTheme();
+  const descriptionStyle = useColumnStyle(130);
   return (
     <View style={styles.row}>
-      <View style={styles.description}>
+      <View style={descriptionStyle}>
         <AppText variant="bodyBold">{name}</AppText>
         {isMaterialDeleted && (
           <AppText variant="smallBold" color="primaryText">
@@ -46,7 +48,7 @@ export function LineSummary({
         )}
         <View style={styles.details}>
           <View style={[styles.dot, { backgroundColor: colors[TAG_COLORS[tag].dot] }]} />
-          <AppText variant="small" color="onSurfaceVariant" style={styles.description}>
+          <AppText variant="small" color="onSurfaceVariant" style={styles.detailsText}>
             {details}
           </AppText>
         </View>
@@ -66,10 +68,17 @@ export function LineSummary({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingVertical: 10 },
-  description: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.sm,
+    paddingVertical: 10,
+  },
+  detailsText: { flex: 1 },
   details: { flexDirection: 'row', gap: 6 },
   dot: { width: 9, height: 9, marginTop: 4.5, borderRadius: 3 },
-  amounts: { maxWidth: '48%' },
+  amounts: { flexShrink: 1 },
   amount: { textAlign: 'right' },
 });

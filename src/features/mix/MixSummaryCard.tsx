@@ -53,7 +53,7 @@ function Readouts({ totals, options, width }: MixSummaryCardProps & { width: num
   ];
   const scale = Math.min(fontScale, 1.3);
   const longestLength = Math.max(...readouts.map(({ value }) => value.length));
-  const columnWidth = width / readouts.length - SPACING.xs;
+  const columnWidth = width / readouts.length - SPACING.sm;
   const fontSize = fitFontSize(longestLength, columnWidth, TEXT_STYLES.number.fontSize * scale);
 
   return (

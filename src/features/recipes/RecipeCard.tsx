@@ -24,26 +24,27 @@ export const RecipeCard = memo(function RecipeCard({ recipe }: { recipe: Recipe 
   const { ratio, status, totalGrams } = calculateMixTotals(recipe.lines, recipe);
   const { fill, icon } = STATUS_APPEARANCES[status];
   const ratioText = formatter.formatRatio(ratio);
+  const sizeText = formatMixSize(recipe.lines.length, totalGrams, formatter);
   const statusLabel = getStatusLabel(status, recipe.lines.length);
 
   return (
     <Pressable
       testID="recipe-card"
       role="button"
-      aria-label={`${recipe.name}, ratio ${ratioText}, ${statusLabel}, ${updatedLabel}`}
+      aria-label={[recipe.name, ratioText, sizeText, statusLabel, updatedLabel].join(', ')}
       onPress={() => router.navigate({ pathname: '/recipe/[id]', params: { id: recipe.id } })}
       style={({ pressed }) => [styles.card, pressed && styles.pressed]}
     >
       <View style={[styles.strip, { backgroundColor: colors[fill] }]} />
       <View style={styles.body}>
         <View style={styles.titleRow}>
-          <AppText variant="heading" numberOfLines={3} style={styles.name}>
+          <AppText variant="heading" style={styles.name}>
             {recipe.name}
           </AppText>
           <AppText variant="numberLarge">{ratioText}</AppText>
         </View>
         <AppText variant="small" color="onSurfaceVariant">
-          {formatMixSize(recipe.lines.length, totalGrams, formatter)}
+          {sizeText}
         </AppText>
         <View style={styles.statusRow}>
           <Tag label={statusLabel} fill={fill} icon={icon} />

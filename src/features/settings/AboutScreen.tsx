@@ -31,7 +31,7 @@ export function AboutScreen(): ReactNode {
         <ScreenHeader hasBackButton overline="Settings" title="About" />
         <HeroCard fill="statusSafe" style={styles.hero}>
           <View style={styles.heroText}>
-            <AppText variant="title" color="onAccent">
+            <AppText variant="heading" color="onAccent">
               Wormwell
             </AppText>
             <AppText color="onAccent">Know a mix is worm-safe before it goes in the bin.</AppText>

@@ -12,6 +12,7 @@ import { AppText } from '@/ui/AppText';
 import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
 
+import { PUBLISHED_ADVICE } from '../help/sharedFacts';
 import { RatioGauge } from '../mix/RatioGauge';
 import { SettingBlock } from './SettingBlock';
 import { useSetting } from './useSetting';
@@ -30,7 +31,7 @@ export function TargetRatioSetting(): ReactNode {
   return (
     <SettingBlock
       title="Target ratio"
-      description={`${DEFAULT_RATIO} is a cautious choice for worms. Published advice runs from about 25 to 50.`}
+      description={`${DEFAULT_RATIO} is a cautious choice for worms. ${PUBLISHED_ADVICE}`}
     >
       <View style={styles.stepper}>
         <IconButton
@@ -44,7 +45,7 @@ export function TargetRatioSetting(): ReactNode {
             {targetRatio} : 1
           </AppText>
           <AppText variant="small" color="onSurfaceVariant" isCentered>
-            Worm-safe from {band.min} to {band.max}
+            Worm-safe {band.min}–{band.max}
           </AppText>
         </View>
         <IconButton

@@ -14,6 +14,7 @@ import type { Guide, GuideContext, GuideSection } from '../guideTypes';
 import { BasicsIllustration } from '../illustrations/BasicsIllustration';
 import { WaterSettingNotice } from '../WaterSettingNotice';
 import { WorkedExample } from '../WorkedExample';
+import { PUBLISHED_ADVICE } from '../sharedFacts';
 
 function TargetBand({ targetRatio }: { targetRatio: number }): ReactNode {
   const band = getSafeBand(targetRatio);
@@ -26,9 +27,9 @@ function TargetBand({ targetRatio }: { targetRatio: number }): ReactNode {
         <RatioGauge ratio={targetRatio} targetRatio={targetRatio} labelColor="onSurfaceVariant" />
       </Card>
       <AppText>
-        {DEFAULT_SETTINGS.targetRatio}:1 is this app’s cautious default. Published advice runs from
-        about 25 to 50. In Settings you can choose any target from {TARGET_RATIO_RANGE.min} to{' '}
-        {TARGET_RATIO_RANGE.max}.
+        {DEFAULT_SETTINGS.targetRatio}:1 is this app’s cautious default. {PUBLISHED_ADVICE} In
+        Settings you can choose any target from {TARGET_RATIO_RANGE.min} to {TARGET_RATIO_RANGE.max}
+        .
       </AppText>
     </>
   );

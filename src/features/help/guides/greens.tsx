@@ -15,6 +15,7 @@ import type { Guide, GuideContext, GuideSection } from '../guideTypes';
 import { GreensIllustration } from '../illustrations/GreensIllustration';
 import { MaterialList } from '../MaterialList';
 import { PointList, type Point } from '../PointList';
+import { FEEDING_LIMIT } from '../sharedFacts';
 
 const MILD_MATERIAL_IDS = [
   'f-vegetable-scraps',
@@ -40,7 +41,7 @@ const FEEDING_STEPS: readonly Point[] = [
   {
     icon: Hourglass,
     title: 'Wait until it is nearly gone',
-    text: 'Worms eat at most about half their weight a day, and less in a new bin.',
+    text: `${FEEDING_LIMIT}, and less in a new bin.`,
   },
 ];
 
