@@ -3,6 +3,8 @@ import type { BrowserContextOptions, Page } from '@playwright/test';
 
 import type { StoredState } from '@/state/storage/codecs';
 
+import { createLabelPattern, createMaterialRowPattern } from '../labelPattern';
+
 /** A string is stored as it is, and any other value as JSON. */
 export type StoredValues = { [Key in keyof StoredState]?: StoredState[Key] | string } & {
   schemaVersion?: number;
@@ -39,7 +41,7 @@ export async function openApp(
 
 /** Clicks the topmost visible control whose accessible label matches label. */
 export async function press(page: Page, label: string | RegExp): Promise<void> {
-  await page.getByLabel(label, { exact: true }).filter({ visible: true }).last().click();
+  await page.getByLabel(createLabelPattern(label)).filter({ visible: true }).last().click();
 }
 
 export async function typeText(page: Page, label: string, text: string): Promise<void> {
@@ -49,11 +51,7 @@ export async function typeText(page: Page, label: string, text: string): Promise
 export async function chooseMaterial(page: Page, name: string): Promise<void> {
   await press(page, 'Choose a material');
   await typeText(page, 'Search materials', name);
-  await page
-    .getByTestId('material-list')
-    .getByRole('button', { name: `${name}, C:N` })
-    .first()
-    .click();
+  await press(page, createMaterialRowPattern(name));
 }
 
 /** Scrolls every scrollable area to its end. */
