@@ -7,6 +7,7 @@ import { isCountedAsDry, type MeasuredLine } from './totals';
 import { isVolumeUnit } from './units';
 
 export const DELETED_MATERIAL_LABEL = '(deleted material)';
+export const COUNTED_AS_DRY_LABEL = 'counted as dry';
 
 export interface LineText {
   name: string;
@@ -41,7 +42,7 @@ export function getLineText(
     `C:N ${formatCnRatio(material, formatter)}`,
     `${formatter.formatPct(calculatePct(grams, totalGrams))} of mix`,
     overridePct !== null && `${formatter.formatNumber(overridePct)}% water`,
-    isCountedAsDry(line, options) && 'counted as dry',
+    isCountedAsDry(line, options) && COUNTED_AS_DRY_LABEL,
   ];
   return {
     name: material.name,

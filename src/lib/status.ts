@@ -31,6 +31,8 @@ export function getStatusLabel(status: MixStatus, lineCount: number): string {
   return status === 'empty' && lineCount > 0 ? 'Needs bedding or food' : STATUS_LABELS[status];
 }
 
+export const JUST_OUTSIDE_BAND_TEXT = 'Just outside the worm-safe band';
+
 /** True when ratio is outside the band but displays as one of its limits. */
 export function isJustOutsideBand(ratio: Decimal | null, targetRatio: number): boolean {
   return (

@@ -1,15 +1,14 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import type { ListRenderItemInfo } from 'react-native';
 
 import { MAX_LINE_COUNT } from '@/lib/limits';
-import type { MeasuredLine } from '@/lib/totals';
+import type { MixLine } from '@/lib/schemas';
 import { useServices } from '@/services/ServicesContext';
 import { useAppSelector } from '@/state/hooks';
-import { selectMixAdvice, selectMixOptions, selectMixTotals } from '@/state/selectors';
+import { selectLines, selectMixAdvice, selectMixOptions, selectMixTotals } from '@/state/selectors';
 
 import { MixPage } from '../mix/MixPage';
 import { PageScroller } from '../mix/PageScroller';
-import { useLineSummaries } from '../mix/useLineSummaries';
 import { CalculatorActions } from './CalculatorActions';
 import { CalculatorHeader } from './CalculatorHeader';
 import { DraggableCell } from './DraggableCell';
@@ -30,29 +29,32 @@ export function CalculatorScreen(): ReactNode {
   const totals = useAppSelector(selectMixTotals);
   const options = useAppSelector(selectMixOptions);
   const advice = useAppSelector((state) => selectMixAdvice(state, locale));
-  const getLineSummary = useLineSummaries(totals, options);
+  const lines = useAppSelector(selectLines);
   const [scroller] = useState(() => new PageScroller());
   const dragState = useLineDrag(scroller);
   const { drag, controller } = dragState;
   useMixFeedback(totals, advice);
 
-  function renderLine({ item, index }: ListRenderItemInfo<MeasuredLine>): ReactElement {
-    const displayIndex = getDisplayIndex(index, drag);
-    return (
-      <MixLineRow
-        {...getLineSummary(item)}
-        lineId={item.line.id}
-        dragController={controller}
-        isFirst={displayIndex === 0}
-        isLast={displayIndex === totals.measuredLines.length - 1}
-        isDragged={drag?.fromIndex === index}
-      />
-    );
-  }
+  const renderLine = useCallback(
+    ({ item, index }: ListRenderItemInfo<MixLine>): ReactElement => {
+      const displayIndex = getDisplayIndex(index, drag);
+      return (
+        <MixLineRow
+          line={item}
+          dragController={controller}
+          isFirst={displayIndex === 0}
+          isLast={displayIndex === lines.length - 1}
+          isDragged={drag?.fromIndex === index}
+        />
+      );
+    },
+    [drag, controller, lines.length],
+  );
 
   return (
     <LineDragContext value={dragState}>
       <MixPage
+        lines={lines}
         totals={totals}
         options={options}
         advice={advice}

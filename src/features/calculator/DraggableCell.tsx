@@ -1,8 +1,8 @@
 import { useContext, type ReactNode } from 'react';
-import { StyleSheet, View, type CellRendererProps } from 'react-native';
+import { StyleSheet, type CellRendererProps } from 'react-native';
 import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
 
-import type { MeasuredLine } from '@/lib/totals';
+import type { MixLine } from '@/lib/schemas';
 
 import { getDisplayIndex } from './LineDragController';
 import { LineDragContext } from './useLineDrag';
@@ -14,7 +14,7 @@ export function DraggableCell({
   index,
   onLayout,
   children,
-}: CellRendererProps<MeasuredLine>): ReactNode {
+}: CellRendererProps<MixLine>): ReactNode {
   const { drag = null, rowOffset } = useContext(LineDragContext) ?? {};
   const isMotionReduced = useReducedMotion();
   const isDragged = drag?.fromIndex === index;
@@ -26,17 +26,15 @@ export function DraggableCell({
   const transitionDuration = drag && !isMotionReduced ? SHIFT_DURATION_MS : 0;
 
   return (
-    <View onLayout={onLayout} style={isDragged && styles.dragged}>
-      <Animated.View
-        style={{
-          transform: [{ translateY: shift }],
-          transitionProperty: 'transform',
-          transitionDuration,
-        }}
-      >
-        <Animated.View style={pointerStyle}>{children}</Animated.View>
-      </Animated.View>
-    </View>
+    <Animated.View
+      onLayout={onLayout}
+      style={[
+        isDragged && styles.dragged,
+        { transform: [{ translateY: shift }], transitionProperty: 'transform', transitionDuration },
+      ]}
+    >
+      <Animated.View style={pointerStyle}>{children}</Animated.View>
+    </Animated.View>
   );
 }
 

@@ -47,6 +47,8 @@ interface ResultRow {
   isLast: boolean;
 }
 
+const VISIBLE_ROW_COUNT = 8;
+
 function createRows(
   materials: readonly Material[],
   heading: string | null,
@@ -135,11 +137,13 @@ export const MaterialResults = memo(function MaterialResults(
 
   return (
     <FlatList
-      key={filter}
+      // A new search starts at the top, and renders only its first rows before they are painted.
+      key={`${filter} ${query}`}
+      initialNumToRender={VISIBLE_ROW_COUNT}
       testID="material-list"
       data={rows}
       renderItem={renderRow}
-      windowSize={5}
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.gutter }]}

@@ -12,8 +12,8 @@ import {
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import type { Advice } from '@/lib/advice';
-import type { MixOptions } from '@/lib/schemas';
-import type { MeasuredLine, MixTotals } from '@/lib/totals';
+import type { MixLine, MixOptions } from '@/lib/schemas';
+import type { MixTotals } from '@/lib/totals';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { SPACING } from '@/theme/tokens';
 import { ActionBar } from '@/ui/ActionBar';
@@ -26,11 +26,12 @@ import { MixSummaryCard } from './MixSummaryCard';
 import type { PageScroller } from './PageScroller';
 
 type ListProps = Pick<
-  FlatListProps<MeasuredLine>,
+  FlatListProps<MixLine>,
   'renderItem' | 'CellRendererComponent' | 'ListEmptyComponent' | 'windowSize'
 >;
 
 interface MixPageProps extends ListProps {
+  lines: readonly MixLine[];
   totals: MixTotals;
   options: MixOptions;
   advice: readonly Advice[];
@@ -47,15 +48,15 @@ const PINNED_BAR_OFFSET = 165;
 /** Keeps the entry's message line above the keyboard. */
 const FOCUSED_FIELD_OFFSET = 64;
 
+/** The lines that fit below the summary card on a large phone. */
+const VISIBLE_LINE_COUNT = 4;
+
 function renderScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps> {
   return <KeyboardAwareScrollView {...props} bottomOffset={FOCUSED_FIELD_OFFSET} />;
 }
 
-function getLineKey({ line }: MeasuredLine): string {
-  return line.id;
-}
-
 export function MixPage({
+  lines,
   totals,
   options,
   advice,
@@ -78,7 +79,7 @@ export function MixPage({
     scrollToFooter,
   } = scroller;
   const alerts = advice.filter(({ isAlert }) => isAlert);
-  const hasLines = totals.measuredLines.length > 0;
+  const hasLines = lines.length > 0;
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     recordOffset(nativeEvent.contentOffset.y);
@@ -92,8 +93,8 @@ export function MixPage({
           {...listProps}
           ref={attachList}
           testID="mix-page"
-          data={totals.measuredLines}
-          keyExtractor={getLineKey}
+          data={lines}
+          initialNumToRender={VISIBLE_LINE_COUNT}
           renderScrollComponent={renderScrollView}
           keyboardShouldPersistTaps="handled"
           removeClippedSubviews={false}

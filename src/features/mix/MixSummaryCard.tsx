@@ -5,7 +5,7 @@ import { Pressable, useWindowDimensions, View } from 'react-native';
 import type { Decimal } from '@/lib/decimal';
 import { NO_VALUE } from '@/lib/formatter';
 import type { MixOptions } from '@/lib/schemas';
-import { isJustOutsideBand } from '@/lib/status';
+import { isJustOutsideBand, JUST_OUTSIDE_BAND_TEXT } from '@/lib/status';
 import type { MixTotals } from '@/lib/totals';
 import { useFormatter } from '@/state/hooks';
 import { createThemedStyles } from '@/theme/createThemedStyles';
@@ -131,7 +131,7 @@ export function MixSummaryCard({
         )}
         {isJustOutsideBand(ratio, options.targetRatio) && (
           <AppText variant="tag" color="onAccent" allowFontScaling={false} style={styles.caption}>
-            Just outside the worm-safe band
+            {JUST_OUTSIDE_BAND_TEXT}
           </AppText>
         )}
       </View>

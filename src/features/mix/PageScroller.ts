@@ -1,6 +1,6 @@
 import type { FlatList, LayoutChangeEvent } from 'react-native';
 
-import type { MeasuredLine } from '@/lib/totals';
+import type { MixLine } from '@/lib/schemas';
 
 /** The time for which a jump to the footer follows content that is still being rendered. */
 const FOOTER_JUMP_TIMEOUT_MS = 1000;
@@ -15,9 +15,9 @@ export class PageScroller {
   private contentHeight = 0;
   private footerHeight = 0;
   private footerJumpDeadline = 0;
-  private list: FlatList<MeasuredLine> | null = null;
+  private list: FlatList<MixLine> | null = null;
 
-  readonly attachList = (list: FlatList<MeasuredLine> | null): void => {
+  readonly attachList = (list: FlatList<MixLine> | null): void => {
     this.list = list;
   };
 

@@ -28,16 +28,21 @@ interface GaugeMarkerProps {
 /** Stops at the ends of the gauge, where an arrow shows that ratio lies beyond. */
 export function GaugeMarker({ ratio, isPreview = false }: GaugeMarkerProps): ReactNode {
   const styles = useStyles();
-  const fraction = getGaugeFraction(ratio);
-  const animatedFraction = useDerivedValue(() => withSpring(fraction, SPRING));
-  const positionStyle = useAnimatedStyle(() => ({ left: `${animatedFraction.get() * 100}%` }));
+  const pct = getGaugeFraction(ratio) * 100;
+  const animatedPct = useDerivedValue(() => withSpring(pct, SPRING));
+  // The container is as wide as the track, so a percentage moves the marker without a layout pass.
+  const positionStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: `${animatedPct.get() - 100}%` }],
+  }));
   return (
     <Animated.View
       testID={isPreview ? 'gauge-preview-marker' : 'gauge-marker'}
-      style={[styles.marker, isPreview && styles.previewMarker, positionStyle]}
+      style={[styles.markerContainer, positionStyle]}
     >
-      {ratio < GAUGE_RANGE.min && <Icon source={ChevronLeft} size={15} color="onAccent" />}
-      {ratio > GAUGE_RANGE.max && <Icon source={ChevronRight} size={15} color="onAccent" />}
+      <View style={[styles.marker, isPreview && styles.previewMarker]}>
+        {ratio < GAUGE_RANGE.min && <Icon source={ChevronLeft} size={15} color="onAccent" />}
+        {ratio > GAUGE_RANGE.max && <Icon source={ChevronRight} size={15} color="onAccent" />}
+      </View>
     </Animated.View>
   );
 }
@@ -131,11 +136,11 @@ const useStyles = createThemedStyles((colors) => {
       borderRadius: RADIUS.pill,
       backgroundColor: colors.onAccent,
     },
+    markerContainer: { position: 'absolute', left: 0, right: 0, alignItems: 'flex-end' },
     marker: {
-      position: 'absolute',
       width: MARKER_SIZE,
       height: MARKER_SIZE,
-      marginLeft: -MARKER_SIZE / 2,
+      marginRight: -MARKER_SIZE / 2,
       alignItems: 'center',
       justifyContent: 'center',
       borderRadius: RADIUS.pill,

@@ -3,51 +3,62 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, type ListRenderItemInfo } from 'react-native';
 
 import { getMixAdvice } from '@/lib/advice';
-import type { Recipe } from '@/lib/schemas';
-import { calculateMixTotals, type MeasuredLine } from '@/lib/totals';
+import type { Decimal } from '@/lib/decimal';
+import type { MixLine, Recipe } from '@/lib/schemas';
+import { calculateMixTotals } from '@/lib/totals';
 import { useAppSelector, useFormatter } from '@/state/hooks';
 import { selectRecipe } from '@/state/selectors';
-import { Button } from '@/ui/Button';
 import { CardSegment } from '@/ui/Card';
-import { EmptyState } from '@/ui/EmptyState';
-import { Screen, ScreenHeader, ScreenScrollView } from '@/ui/Screen';
+import { MessageScreen } from '@/ui/MessageScreen';
+import { ScreenHeader } from '@/ui/Screen';
 
 import { describeLine, LineSummary } from '../mix/LineSummary';
 import { MixPage } from '../mix/MixPage';
 import { PageScroller } from '../mix/PageScroller';
-import { useLineSummaries } from '../mix/useLineSummaries';
+import { useLineSummary } from '../mix/useLineSummary';
 import { RecipeActionBar } from './RecipeActionBar';
 import { RecipeMenu } from './RecipeMenu';
 import { RecipeNotes } from './RecipeNotes';
 import { useUpdatedLabel } from './useUpdatedLabel';
+
+interface RecipeLineProps {
+  recipe: Recipe;
+  line: MixLine;
+  totalGrams: Decimal;
+}
+
+function RecipeLine({ recipe, line, totalGrams }: RecipeLineProps): ReactNode {
+  const summary = useLineSummary(line, totalGrams, recipe);
+  return (
+    <CardSegment
+      testID="recipe-line"
+      accessible
+      role="group"
+      aria-label={describeLine(summary)}
+      isFirst={line === recipe.lines[0]}
+      isLast={line === recipe.lines.at(-1)}
+      style={styles.line}
+    >
+      <LineSummary {...summary} />
+    </CardSegment>
+  );
+}
 
 /** Calculates with the options that recipe was saved with, not the current settings. */
 function RecipeDetail({ recipe, onDeleted }: { recipe: Recipe; onDeleted: () => void }): ReactNode {
   const formatter = useFormatter();
   const updatedLabel = useUpdatedLabel(recipe);
   const totals = useMemo(() => calculateMixTotals(recipe.lines, recipe), [recipe]);
-  const getLineSummary = useLineSummaries(totals, recipe);
+
   const [scroller] = useState(() => new PageScroller());
 
-  function renderLine({ item, index }: ListRenderItemInfo<MeasuredLine>): ReactElement {
-    const summary = getLineSummary(item);
-    return (
-      <CardSegment
-        testID="recipe-line"
-        accessible
-        role="group"
-        aria-label={describeLine(summary)}
-        isFirst={index === 0}
-        isLast={index === recipe.lines.length - 1}
-        style={styles.line}
-      >
-        <LineSummary {...summary} />
-      </CardSegment>
-    );
+  function renderLine({ item }: ListRenderItemInfo<MixLine>): ReactElement {
+    return <RecipeLine recipe={recipe} line={item} totalGrams={totals.totalGrams} />;
   }
 
   return (
     <MixPage
+      lines={recipe.lines}
       totals={totals}
       options={recipe}
       advice={getMixAdvice(totals, recipe, formatter)}
@@ -70,22 +81,14 @@ function RecipeDetail({ recipe, onDeleted }: { recipe: Recipe; onDeleted: () => 
 
 function MissingRecipe(): ReactNode {
   return (
-    <Screen>
-      <ScreenScrollView hasBottomInset>
-        <ScreenHeader hasBackButton overline="Recipes" title="Not found" />
-        <EmptyState
-          expression="worried"
-          title="This recipe is not here"
-          message="It may have been deleted, or saved on another phone."
-        >
-          <Button
-            label="See your recipes"
-            variant="primary"
-            onPress={() => router.dismissTo('/recipes')}
-          />
-        </EmptyState>
-      </ScreenScrollView>
-    </Screen>
+    <MessageScreen
+      header={{ overline: 'Recipes', title: 'Not found', hasBackButton: true }}
+      expression="worried"
+      title="This recipe is not here"
+      message="It may have been deleted, or saved on another phone."
+      actionLabel="See your recipes"
+      onAction={() => router.dismissTo('/recipes')}
+    />
   );
 }
 

@@ -7,6 +7,8 @@ import type { ReactNode } from 'react';
 
 import { TabBar, type TabItem } from '@/ui/TabBar';
 
+import { DeferredTheme } from './DeferredTheme';
+
 const TABS: readonly TabItem[] = [
   { routeName: 'index', label: 'Calculator', icon: Calculator },
   { routeName: 'recipes', label: 'Recipes', icon: NotebookText },
@@ -26,7 +28,11 @@ function renderTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
 
 export function TabsLayout(): ReactNode {
   return (
-    <Tabs tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+    <Tabs
+      tabBar={renderTabBar}
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <DeferredTheme>{children}</DeferredTheme>}
+    >
       {TABS.map(({ routeName }) => (
         <Tabs.Screen key={routeName} name={routeName} />
       ))}

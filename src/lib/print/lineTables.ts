@@ -1,6 +1,6 @@
 // The printout's tables of lines, one per page.
 import { NO_VALUE, type Formatter } from '../formatter';
-import { DELETED_MATERIAL_LABEL } from '../lineText';
+import { COUNTED_AS_DRY_LABEL, DELETED_MATERIAL_LABEL } from '../lineText';
 import type { RecipeReport, ReportLine } from '../recipeReport';
 import type { MixOptions } from '../schemas';
 import { isCountedAsDry } from '../totals';
@@ -37,7 +37,7 @@ function createRow(reportLine: ReportLine, options: MixOptions, formatter: Forma
   const { name } = line.materialSnapshot;
   const remark = [
     reportLine.isMaterialDeleted && DELETED_MATERIAL_LABEL,
-    isCountedAsDry(line, options) && 'counted as dry',
+    isCountedAsDry(line, options) && COUNTED_AS_DRY_LABEL,
   ]
     .filter(Boolean)
     .join(' · ');

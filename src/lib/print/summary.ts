@@ -1,7 +1,7 @@
 // The box under the printout's title: ratio, status, gauge and totals.
 import { NO_VALUE, type Formatter } from '../formatter';
 import type { RecipeReport } from '../recipeReport';
-import { getSafeBand, isJustOutsideBand } from '../status';
+import { getSafeBand, isJustOutsideBand, JUST_OUTSIDE_BAND_TEXT } from '../status';
 import type { MixTotals } from '../totals';
 import { renderGauge } from './gauge';
 import { markup, type Markup } from './markup';
@@ -33,7 +33,7 @@ export function renderSummary(report: RecipeReport, formatter: Formatter): Marku
 <div class="gauge">
 ${renderGauge(totals.ratio?.toNumber() ?? null, targetRatio)}
 <p><b>Target ${targetRatio} : 1</b> · safe from ${band.min} to ${band.max}</p>
-${isJustOutsideBand(totals.ratio, targetRatio) && markup`<p>Just outside the worm-safe band</p>`}
+${isJustOutsideBand(totals.ratio, targetRatio) && markup`<p>${JUST_OUTSIDE_BAND_TEXT}</p>`}
 </div>
 </div>
 <dl class="readouts">
