@@ -1,16 +1,21 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import type { UnknownAction } from '@reduxjs/toolkit';
+import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { MaterialFilter } from '@/lib/materialSearch';
 import { formatCount } from '@/lib/text';
+import { useAppDispatch } from '@/state/hooks';
+import type { AppThunk } from '@/state/store';
 import { SPACING } from '@/theme/tokens';
+import { ModalSheet } from '@/ui/ModalSheet';
 import { SearchField } from '@/ui/SearchField';
+import { useSheet } from '@/ui/useSheet';
 
 import { MaterialFilterTabs } from './MaterialFilterTabs';
 import { MaterialResults, type MaterialSource } from './MaterialResults';
 
 /** Search, category tabs and results. */
-export function MaterialBrowser(source: MaterialSource): ReactNode {
+function MaterialBrowser(source: MaterialSource): ReactNode {
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<MaterialFilter>('all');
   const deferredQuery = useDeferredValue(query);
@@ -32,6 +37,35 @@ export function MaterialBrowser(source: MaterialSource): ReactNode {
         onFilterChange={setFilter}
       />
     </>
+  );
+}
+
+interface MaterialBrowserSheetProps extends Omit<MaterialSource, 'onSelect'> {
+  title: string;
+  /** Its result is dispatched for the selected material, and the sheet closes. */
+  createSelectAction: (materialId: string) => UnknownAction | AppThunk;
+}
+
+export function MaterialBrowserSheet({
+  title,
+  createSelectAction,
+  ...source
+}: MaterialBrowserSheetProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const sheet = useSheet();
+  const { finish } = sheet;
+  const handleSelect = useCallback(
+    (materialId: string) => {
+      dispatch(createSelectAction(materialId));
+      finish();
+    },
+    [dispatch, createSelectAction, finish],
+  );
+
+  return (
+    <ModalSheet controller={sheet} title={title} layout="list">
+      <MaterialBrowser {...source} onSelect={handleSelect} />
+    </ModalSheet>
   );
 }
 
