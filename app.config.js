@@ -95,7 +95,8 @@ module.exports = function createAppConfig({ projectRoot }) {
     plugins: [
       ['expo-router', { sitemap: false }],
       'expo-font',
-      'expo-localization',
+      // The app is in English only, so its layout is never mirrored.
+      ['expo-localization', { supportsRTL: false }],
       ['expo-navigation-bar', { enforceContrast: false }],
       [
         'expo-splash-screen',

@@ -7,7 +7,7 @@ import {
   OPTIONS,
   PLAIN_MASS_OPTIONS,
 } from '../../test/logicHelpers';
-import { getMixAdvice } from './advice';
+import { getMixAdvice, listNewAlerts } from './advice';
 import { calculateMixTotals } from './totals';
 
 const BEDDING = buildDryMaterial(50);
@@ -219,5 +219,13 @@ it('lists alerts before notes, with the most harmful caution first', () => {
     'foodWithoutBedding',
     'acidity',
     'pestAttraction',
+  ]);
+});
+
+it('lists only the alerts that an addition raises', () => {
+  const totals = calculateMixTotals(buildLines(['f-kitchen-scraps', 100]), OPTIONS);
+  const [portion] = buildLines(['f-onions', 100]);
+  expect(listNewAlerts(totals, portion, OPTIONS, FORMATTER).map(({ topic }) => topic)).toEqual([
+    'irritant',
   ]);
 });

@@ -6,6 +6,7 @@ import { getMaterialTag } from './materials';
 import { CAUTIONS, type Caution, type MixOptions } from './schemas';
 import { formatList } from './text';
 import {
+  calculateMixTotals,
   isCountedAsDry,
   MOISTURE_PCT_BAND,
   TARGET_MOISTURE_PCT,
@@ -138,4 +139,27 @@ export function getMixAdvice(
     (advice): advice is Advice => advice?.isAlert === false,
   );
   return [...alerts, ...notes];
+}
+
+export function filterAlerts(advice: readonly Advice[]): Advice[] {
+  return advice.filter(({ isAlert }) => isAlert);
+}
+
+/** Returns the alerts that the mix would have with portion added, and does not have now. */
+export function listNewAlerts(
+  totals: MixTotals<Portion>,
+  portion: Portion,
+  options: MixOptions,
+  formatter: Formatter,
+): Advice[] {
+  const currentTopics = filterAlerts(getMixAdvice(totals, options, formatter)).map(
+    ({ topic }) => topic,
+  );
+  const newTotals = calculateMixTotals(
+    [...totals.measuredLines.map(({ line }) => line), portion],
+    options,
+  );
+  return filterAlerts(getMixAdvice(newTotals, options, formatter)).filter(
+    ({ topic }) => !currentTopics.includes(topic),
+  );
 }

@@ -29,10 +29,6 @@ const BUILT_IN_MATERIALS_BY_ID = new Map(
   BUILT_IN_MATERIALS.map((material) => [material.id, material]),
 );
 
-export function isBuiltInMaterialId(materialId: string): boolean {
-  return BUILT_IN_MATERIALS_BY_ID.has(materialId);
-}
-
 /** For ids that the code names. Throws when materialId is not in materials.json. */
 export function getBuiltInMaterial(materialId: string): BuiltInMaterial {
   const material = BUILT_IN_MATERIALS_BY_ID.get(materialId);

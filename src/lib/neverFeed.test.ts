@@ -29,3 +29,7 @@ it('has no explanation for the name or an alias of a built-in material', () => {
   const queries = BUILT_IN_MATERIALS.flatMap(({ name, aliases }) => [name, ...aliases]);
   expect(queries.filter(findNeverFeedTopic)).toEqual([]);
 });
+
+it.each(['peanut butter', 'bone meal'])('does not mistake "%s" for dairy or meat', (query) => {
+  expect(findNeverFeedTopic(query)).toBeUndefined();
+});

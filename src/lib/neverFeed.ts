@@ -15,7 +15,7 @@ export const NEVER_FEED_TOPICS: readonly NeverFeedTopic[] = [
     reason: 'They rot before worms can eat them, smell foul and draw rats and flies.',
     keywords:
       'meat beef pork chicken turkey lamb bacon ham sausage sausages steak mince bone bones',
-    exceptions: 'manure poo poop droppings litter feed bedding coop',
+    exceptions: 'manure poo poop droppings litter feed bedding coop meal',
   },
   {
     title: 'Fish and seafood',
@@ -27,7 +27,7 @@ export const NEVER_FEED_TOPICS: readonly NeverFeedTopic[] = [
     title: 'Dairy',
     reason: 'It turns rancid, shuts out air and makes the whole bin smell.',
     keywords: 'dairy milk cheese cheeses yogurt yoghurt butter cream',
-    exceptions: 'manure solids fiber fibre',
+    exceptions: 'manure solids fiber fibre peanut almond nut',
   },
   {
     title: 'Oil and grease',

@@ -8,7 +8,7 @@ import { calculateMixTotals } from './totals';
 export type RecipeText = Pick<Recipe, 'name' | 'notes'>;
 type RecipeIdentity = RecipeText & Pick<Recipe, 'id' | 'createdAt' | 'updatedAt'>;
 
-export function pickMixOptions(source: MixOptions): MixOptions {
+function pickMixOptions(source: MixOptions): MixOptions {
   const { targetRatio, cupGrams, isMoistureDensityEnabled } = source;
   return { targetRatio, cupGrams, isMoistureDensityEnabled };
 }

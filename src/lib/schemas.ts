@@ -19,7 +19,7 @@ import { countCodePoints } from './text';
 export const CATEGORIES = ['bedding', 'food', 'additive', 'mineral', 'garden'] as const;
 export const UNITS = ['g', 'kg', 'oz', 'lb', 'cup', 'l', 'gal'] as const;
 export const THEME_SETTINGS = ['system', 'light', 'dark'] as const;
-export const MIX_STATUSES = ['empty', 'tooGreen', 'safe', 'tooBrown'] as const;
+const MIX_STATUSES = ['empty', 'tooGreen', 'safe', 'tooBrown'] as const;
 /** Ordered from most to least harmful. */
 export const CAUTIONS = [
   'ammonia',

@@ -68,7 +68,7 @@ export function restoreBackup(
   backup: Backup,
   shouldApplySettings: boolean,
 ): AppThunk<Result<RestorePlan>> {
-  return (dispatch) => {
+  return (dispatch, getState) => {
     const plan = dispatch(previewRestore(backup));
     if (plan.materials.length > 0) {
       const result = dispatch(commitChange(materialsRestored(plan.materials)));
@@ -80,8 +80,12 @@ export function restoreBackup(
       if (!result.isOk) return createPartialFailure(addedCounts, 'recipes', result);
     }
     if (shouldApplySettings) {
+      const previousSettings = getState().settings;
       const result = dispatch(commitChange(settingsChanged(backup.settings)));
-      if (!result.isOk) return createPartialFailure(formatRecordCounts(plan), 'settings', result);
+      if (!result.isOk) {
+        dispatch(settingsChanged(previousSettings));
+        return createPartialFailure(formatRecordCounts(plan), 'settings', result);
+      }
     }
     return createSuccess(plan);
   };

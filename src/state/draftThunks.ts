@@ -6,11 +6,12 @@ import { selectEntryAddition } from './entrySelectors';
 import { entryCleared, materialChosen } from './entrySlice';
 import { playHapticFeedback } from './hapticsThunks';
 import { materialUsed } from './recentMaterialsSlice';
+import { selectLastUnit } from './selectors';
 import type { AppThunk } from './store';
 
 export function chooseMaterial(materialId: string): AppThunk {
   return (dispatch, getState) => {
-    const lastUnit = getState().recentMaterials.find(({ id }) => id === materialId)?.unit;
+    const lastUnit = selectLastUnit(getState(), materialId);
     dispatch(materialChosen({ materialId, lastUnit }));
   };
 }
@@ -22,6 +23,16 @@ export function addToMix(addition: LineAddition): AppThunk<Result<LineAddition>>
       dispatch(lineAdded(addition));
       dispatch(playHapticFeedback('add'));
     }
+    return result;
+  };
+}
+
+/** A hint is always in grams or kilograms, so its unit does not replace the material's last unit. */
+export function addHintToMix(addition: LineAddition): AppThunk<Result<LineAddition>> {
+  return (dispatch, getState) => {
+    const result = dispatch(addToMix(addition));
+    const unit = selectLastUnit(getState(), addition.materialId) ?? getState().settings.defaultUnit;
+    if (result.isOk) dispatch(materialUsed({ id: addition.materialId, unit }));
     return result;
   };
 }

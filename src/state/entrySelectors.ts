@@ -21,7 +21,7 @@ export function selectEntryMaterial(state: RootState): Material | undefined {
 }
 
 export function selectEntryUnit(state: RootState): Unit {
-  return state.entry.unit ?? state.settings.defaultUnit;
+  return state.entry.unit ?? state.entry.lastUnit ?? state.settings.defaultUnit;
 }
 
 /** Returns null while the entry is incomplete and has no error. */

@@ -6,8 +6,10 @@ import type { Unit } from '@/lib/schemas';
 interface EntryState {
   materialId: string | null;
   amountText: string;
-  /** null follows the default unit. */
+  /** The unit that the user chose, which takes precedence over lastUnit and the default unit. */
   unit: Unit | null;
+  /** The unit that the material was last added in. */
+  lastUnit: Unit | null;
   /** Increases with every choice, so that choosing the same material also moves the focus. */
   choiceCount: number;
   hintMaterialId: string | null;
@@ -17,6 +19,7 @@ const initialState: EntryState = {
   materialId: null,
   amountText: '',
   unit: null,
+  lastUnit: null,
   choiceCount: 0,
   hintMaterialId: null,
 };
@@ -25,11 +28,14 @@ export const entrySlice = createSlice({
   name: 'entry',
   initialState,
   reducers: {
-    materialChosen(entry, { payload }: PayloadAction<{ materialId: string; lastUnit?: Unit }>) {
+    materialChosen(
+      entry,
+      { payload }: PayloadAction<{ materialId: string; lastUnit: Unit | null }>,
+    ) {
       entry.materialId = payload.materialId;
       entry.choiceCount += 1;
       // A typed amount keeps the unit that it was typed for.
-      if (payload.lastUnit && entry.amountText === '') entry.unit = payload.lastUnit;
+      if (entry.amountText === '') entry.lastUnit = payload.lastUnit;
     },
     materialCleared(entry) {
       entry.materialId = null;

@@ -7,7 +7,7 @@ import type { Material } from '@/lib/materials';
 import { createMaterialIndex } from '@/lib/materialSearch';
 import type { NumberLocale } from '@/lib/parseNumber';
 import { sortRecipesByNewest } from '@/lib/recipes';
-import type { DraftMix, MixLine, MixOptions, Recipe, Settings } from '@/lib/schemas';
+import type { MixLine, MixOptions, Recipe, Unit } from '@/lib/schemas';
 import { calculateMixTotals } from '@/lib/totals';
 
 import type { RootState } from './store';
@@ -18,10 +18,8 @@ export const createAppSelector = createSelectorCreator({
   argsMemoize: lruMemoize,
 }).withTypes<RootState>();
 
-export const selectSettings = (state: RootState): Settings => state.settings;
-export const selectDraft = (state: RootState): DraftMix => state.draft;
 export const selectLines = (state: RootState): MixLine[] => state.draft.lines;
-export const selectRecipes = (state: RootState): Recipe[] => state.recipes;
+const selectRecipes = (state: RootState): Recipe[] => state.recipes;
 
 export const selectFormatter = createAppSelector(
   [(state) => state.settings.defaultUnit, (_state, locale: NumberLocale) => locale.decimalMark],
@@ -73,6 +71,10 @@ export const selectRecentMaterials = createAppSelector(
   (recentMaterials, materialsById) =>
     recentMaterials.flatMap(({ id }) => materialsById.get(id) ?? []),
 );
+
+export function selectLastUnit(state: RootState, materialId: string): Unit | null {
+  return state.recentMaterials.find(({ id }) => id === materialId)?.unit ?? null;
+}
 
 export const selectSortedRecipes = createAppSelector([selectRecipes], sortRecipesByNewest);
 

@@ -2,7 +2,7 @@ import { buildCustomMaterial, buildLines, buildRecipe, type LineSpec } from '../
 import { WEEKLY_FEED_RECIPE } from '../../../dev/sampleData';
 import { AWKWARD_NAMES } from '../../../test/awkwardNames';
 import { Formatter } from '../formatter';
-import { isBuiltInMaterialId } from '../library';
+import { BUILT_IN_MATERIALS } from '../library';
 import { createRecipeReport } from '../recipeReport';
 import type { Recipe } from '../schemas';
 import type { PaperSize } from './paper';
@@ -10,11 +10,14 @@ import { createRecipeHtml } from './recipeHtml';
 
 /** Every custom material counts as deleted. */
 function createHtml(recipe: Recipe, paperSize: PaperSize = 'a4', decimalMark = '.') {
-  return createRecipeHtml(createRecipeReport(recipe, { has: isBuiltInMaterialId }), {
-    formatter: new Formatter(decimalMark, 'g'),
-    languageTag: 'en-US',
-    paperSize,
-  });
+  return createRecipeHtml(
+    createRecipeReport(recipe, new Set(BUILT_IN_MATERIALS.map(({ id }) => id))),
+    {
+      formatter: new Formatter(decimalMark, 'g'),
+      languageTag: 'en-US',
+      paperSize,
+    },
+  );
 }
 
 function getText(html: string) {

@@ -139,11 +139,17 @@ describe('shareFile', () => {
     expect(options?.mimeType).toBe('application/pdf');
   });
 
+  it('replaces square brackets, which Android rejects in a file URI', async () => {
+    await deviceExporter.shareFile({ ...CSV_FILE, fileName: 'Bin [A].csv' });
+
+    expect(listNames(new Directory(Paths.cache, 'exports'))).toEqual(['Bin (A).csv']);
+  });
+
   it('deletes the file of the previous share', async () => {
     await deviceExporter.shareFile(PDF_FILE);
     await deviceExporter.shareFile(CSV_FILE);
 
-    expect(listNames(new Directory(Paths.cache, 'handover'))).toEqual(['batch1.csv']);
+    expect(listNames(new Directory(Paths.cache, 'exports'))).toEqual(['batch1.csv']);
   });
 
   it('rejects when sharing fails', async () => {

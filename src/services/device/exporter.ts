@@ -5,7 +5,7 @@ import { createUniqueFileName } from '@/lib/fileNames';
 
 import type { Exporter, ExportFile, PickOutcome, SaveOutcome } from '../types';
 import { hasErrorCode } from './errorCodes';
-import { createHandoverFile, writeOrDelete } from './files';
+import { createCacheFile, writeOrDelete } from './files';
 import { renderPdf } from './pdf';
 
 /** Android appends a second extension to a name whose own does not match the MIME type. */
@@ -54,7 +54,7 @@ async function saveFile(file: ExportFile): Promise<SaveOutcome> {
 }
 
 async function shareFile(file: ExportFile): Promise<void> {
-  const { uri } = createHandoverFile(file.fileName, await createFileBytes(file));
+  const { uri } = createCacheFile(file.fileName, await createFileBytes(file));
   await shareAsync(uri, { mimeType: MIME_TYPES[file.format], dialogTitle: file.fileName });
 }
 

@@ -24,11 +24,12 @@ export function writeOrDelete(file: File, bytes: Uint8Array): void {
  * Writes a cache file for the share sheet or the print dialog. Android reads it after their
  * promises resolve, so it is deleted by the next call and not by the caller.
  */
-export function createHandoverFile(fileName: string, bytes: Uint8Array): File {
-  const directory = new Directory(Paths.cache, 'handover');
+export function createCacheFile(fileName: string, bytes: Uint8Array): File {
+  const directory = new Directory(Paths.cache, 'exports');
   attemptDelete(directory);
   directory.create({ idempotent: true });
-  const file = new File(directory, fileName);
+  // Android parses a file:// URI with java.net.URI, which rejects square brackets.
+  const file = new File(directory, fileName.replaceAll('[', '(').replaceAll(']', ')'));
   writeOrDelete(file, bytes);
   return file;
 }

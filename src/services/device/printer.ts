@@ -2,7 +2,7 @@ import { printAsync } from 'expo-print';
 
 import type { PrintDocument, Printer } from '../types';
 import { hasErrorCode } from './errorCodes';
-import { createHandoverFile } from './files';
+import { createCacheFile } from './files';
 import { renderPdf } from './pdf';
 
 /** The print dialog displays the file name as the job name. */
@@ -12,7 +12,7 @@ const CANCELLATION_CODES = ['ERR_PRINT_INCOMPLETE'];
 
 /** Prints a PDF file, because printAsync({ html }) can throw outside its promise on Android. */
 async function printDocument(document: PrintDocument): Promise<void> {
-  const { uri } = createHandoverFile(PRINT_FILE_NAME, await renderPdf(document));
+  const { uri } = createCacheFile(PRINT_FILE_NAME, await renderPdf(document));
   try {
     await printAsync({ uri });
   } catch (error) {

@@ -7,7 +7,7 @@ import type { KeyValueStorage } from '@/services/types';
 import { CODECS, STORED_KEYS, type Decoded, type StoredKey, type StoredState } from './codecs';
 import { writeRecoveryCopy } from './recoveryKeys';
 
-export const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 1;
 const SCHEMA_VERSION_KEY = 'schemaVersion';
 
 export type LaunchWarning = 'unreadable' | 'newerVersion' | 'discarded' | 'damaged';
