@@ -1,4 +1,3 @@
-export { RecoveryScreen as ErrorBoundary } from '@/features/shell/RecoveryScreen';
 export { RootLayout as default } from '@/features/shell/RootLayout';
 
 /** A link to any other route opens above the tabs, so Back has somewhere to go. */

@@ -33,7 +33,7 @@ test('back up, reset and restore brings the same data back', async ({ page }) =>
   await press(page, 'Back up');
   const { text } = await downloadFile(page);
   await press(page, 'Reset custom data');
-  await press(page, 'Delete everything');
+  await press(page, 'Reset data');
   expect((await readStoredCollections(page))[1]).toEqual([]);
 
   await chooseBackupFile(page, text);

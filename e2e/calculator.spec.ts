@@ -110,3 +110,25 @@ test('reduced motion leaves nothing animating', async ({ page }) => {
   await expect(page.getByTestId('highlight-selectMaterial')).toBeVisible();
   expect(await page.evaluate(() => document.getAnimations().length)).toBe(0);
 });
+
+test('a sheet keeps the focused field and its button in view when its height shrinks', async ({
+  page,
+}) => {
+  await openApp(page, {}, '/sheets/material');
+  const field = page.getByRole('textbox', { name: 'Grams per cup' });
+  await field.click();
+  await page.setViewportSize({ width: 390, height: 400 });
+  await expect(field).toBeInViewport({ ratio: 1 });
+  await expect(page.getByLabel('Save', { exact: true })).toBeInViewport({ ratio: 1 });
+});
+
+test('the second tap of a double tap does not reach the sheet that the first one opened', async ({
+  page,
+}) => {
+  await openApp(page);
+  const box = (await page.getByLabel('Choose a material').boundingBox())!;
+  await page.touchscreen.tap(box.x + 40, box.y + 20);
+  await page.touchscreen.tap(box.x + 40, box.y + 20);
+  await press(page, 'Close');
+  await expect(page.getByLabel('Choose a material')).toBeVisible();
+});

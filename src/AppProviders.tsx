@@ -1,13 +1,16 @@
 import { NavigationBar } from 'expo-navigation-bar';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useState, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, useColorScheme, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
 import { Provider as StoreProvider } from 'react-redux';
 
+import { RecoveryScreen } from '@/features/shell/RecoveryScreen';
 import { StorageFeedback } from '@/features/shell/StorageFeedback';
 import { ServicesContext } from '@/services/ServicesContext';
 import type { Services } from '@/services/types';
@@ -50,10 +53,12 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactNo
         <ServicesContext value={services}>
           <StoreProvider store={store}>
             <ThemeProvider>
-              <DialogHost>
-                <ToastHost>{children}</ToastHost>
-                <StorageFeedback />
-              </DialogHost>
+              <ErrorBoundary FallbackComponent={RecoveryScreen} onError={hideSplashScreen}>
+                <DialogHost>
+                  <ToastHost>{children}</ToastHost>
+                  <StorageFeedback />
+                </DialogHost>
+              </ErrorBoundary>
             </ThemeProvider>
           </StoreProvider>
         </ServicesContext>

@@ -20,7 +20,7 @@ const BACKGROUNDS_BY_TEXT_COLOR = {
   onAccent: [...ACCENTS, 'onAccentInverse'],
   onAccentInverse: ['onAccent'],
   onWarningContainer: ['warningContainer'],
-  onErrorContainer: ['errorContainer'],
+  onErrorContainer: ['errorContainer', 'pressed'],
   onError: ['error'],
   onInverseSurface: ['inverseSurface'],
   highlight: ['inverseSurface'],

@@ -31,7 +31,7 @@ export const TEXT_STYLES = {
     letterSpacing: 1.2,
     textTransform: 'uppercase',
   },
-  numberHero: { fontFamily: FONT_FAMILY.number, fontSize: 60, lineHeight: 68, letterSpacing: -2 },
+  numberHero: { fontFamily: FONT_FAMILY.number, fontSize: 60, lineHeight: 68, letterSpacing: -0.8 },
   numberLarge: {
     fontFamily: FONT_FAMILY.number,
     fontSize: 24,

@@ -1,13 +1,15 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { SPACING } from '@/theme/tokens';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { BORDER_WIDTH, SPACING } from '@/theme/tokens';
 
 import { useToastPosition } from './toastPosition';
 
 /** The buttons at the bottom of a Screen, of which it must be a direct child. Toasts stay above it. */
 export function ActionBar({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
   const windowHeight = useSafeAreaFrame().height;
   const [top, setTop] = useState(windowHeight);
   useToastPosition(windowHeight - top);
@@ -18,11 +20,13 @@ export function ActionBar({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   bar: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.gutter,
-    paddingTop: SPACING.sm,
+    borderTopWidth: BORDER_WIDTH.thin,
+    borderTopColor: colors.outlineVariant,
+    paddingTop: 10,
     paddingBottom: 11,
   },
-});
+}));

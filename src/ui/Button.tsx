@@ -28,7 +28,7 @@ interface ButtonProps {
 const LABEL_COLORS: Record<ButtonVariant, ColorName> = {
   primary: 'onAccent',
   secondary: 'onSurface',
-  danger: 'error',
+  danger: 'onErrorContainer',
   link: 'primaryText',
 };
 
@@ -87,7 +87,7 @@ const useStyles = createThemedStyles((colors) => ({
     boxShadow: createOffsetShadow(SHADOW_OFFSET.button, colors.shadow),
   },
   secondary: { backgroundColor: colors.surface, borderColor: colors.controlOutline },
-  danger: { backgroundColor: colors.surface, borderColor: colors.error },
+  danger: { backgroundColor: colors.errorContainer, borderColor: colors.error },
   link: { borderColor: 'transparent', paddingHorizontal: SPACING.xs },
   disabled: { backgroundColor: colors.surfaceVariant, borderColor: colors.outlineVariant },
   pressed: { backgroundColor: colors.pressed },

@@ -5,6 +5,7 @@ import { createThemedStyles } from '@/theme/createThemedStyles';
 import { BORDER_WIDTH, RADIUS, SPACING, TOUCH_TARGET } from '@/theme/tokens';
 
 import { AppText } from './AppText';
+import { TAB_ROLE } from './tabRole';
 
 interface ChipProps {
   label: string;
@@ -24,7 +25,7 @@ export function Chip({
   const styles = useStyles();
   return (
     <Pressable
-      role={role}
+      role={role === 'tab' ? TAB_ROLE : role}
       aria-label={accessibilityLabel}
       aria-checked={role === 'radio' ? isSelected : undefined}
       aria-selected={role === 'tab' ? isSelected : undefined}
@@ -45,7 +46,6 @@ export function Chip({
 export interface Option<Value> {
   value: Value;
   label: string;
-  accessibilityLabel?: string;
 }
 
 interface ChipGroupProps<Value> {
@@ -70,7 +70,7 @@ export function ChipGroup<Value extends string | number>({
           key={option.value}
           role="radio"
           label={option.label}
-          accessibilityLabel={option.accessibilityLabel}
+
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
         />

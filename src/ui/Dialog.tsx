@@ -7,8 +7,11 @@ import { BORDER_WIDTH, RADIUS, SHADOW_OFFSET, SPACING } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { Button, type ButtonVariant } from './Button';
+import { ListCard } from './Card';
 import { DialogCountContext } from './DialogHost';
 import type { IconSource } from './Icon';
+import { ListRow } from './ListRow';
+import { TapGuard } from './TapGuard';
 import { useAnnouncement } from './useAnnouncement';
 
 export interface DialogAction {
@@ -24,6 +27,8 @@ interface DialogProps {
   children?: ReactNode;
   /** A press closes the dialog, then runs the action. Only the first press counts. */
   actions?: readonly DialogAction[];
+  /** Draws actions as rows of a list. */
+  isMenu?: boolean;
   closeLabel?: string;
   onClose: () => void;
 }
@@ -34,6 +39,7 @@ export function Dialog({
   message,
   children,
   actions = [],
+  isMenu = false,
   closeLabel = 'Cancel',
   onClose,
 }: DialogProps): ReactNode {
@@ -65,21 +71,36 @@ export function Dialog({
         contentContainerStyle={styles.container}
       >
         <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>
-          <ScrollView contentContainerStyle={styles.content}>
+          <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
             <AppText variant="heading" role="heading">
               {title}
             </AppText>
             {message ? <AppText color="onSurfaceVariant">{message}</AppText> : null}
             {children}
-            <View style={styles.actions}>
-              {actions.map((action) => (
+            {isMenu && (
+              <ListCard>
+                {actions.map((action) => (
+                  <ListRow
+                    key={action.label}
+                    title={action.label}
+                    icon={action.icon}
+                    color={action.variant === 'danger' ? 'error' : 'onSurface'}
+                    onPress={() => runAction(action)}
+                  />
+                ))}
+              </ListCard>
+            )}
+          </ScrollView>
+          <View style={styles.actions}>
+            {!isMenu &&
+              actions.map((action) => (
                 <Button key={action.label} {...action} onPress={() => runAction(action)} />
               ))}
-              <Button label={closeLabel} onPress={onClose} />
-            </View>
-          </ScrollView>
+            <Button label={closeLabel} onPress={onClose} />
+          </View>
         </View>
       </Modal>
+      <TapGuard contentKey={title} shouldGuardOnMount />
     </Portal>
   );
 }
@@ -102,6 +123,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.background,
     boxShadow: createOffsetShadow(SHADOW_OFFSET.hero, colors.shadow),
   },
-  content: { padding: 20, gap: 10 },
-  actions: { gap: 10, marginTop: SPACING.sm },
+  content: { padding: 20, paddingBottom: SPACING.sm, gap: 10 },
+  actions: { gap: 10, padding: 20, paddingTop: 10 },
 }));

@@ -2,7 +2,8 @@ import type { ComponentProps, ReactNode } from 'react';
 
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
-import { Screen, ScreenHeader, ScreenScrollView } from './Screen';
+import { Screen, ScreenScrollView } from './Screen';
+import { ScreenHeader } from './ScreenHeader';
 
 interface MessageScreenProps extends Omit<ComponentProps<typeof EmptyState>, 'children'> {
   header: ComponentProps<typeof ScreenHeader>;

@@ -1,9 +1,10 @@
+import { useIsFocused } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -16,17 +17,16 @@ import { Dialog } from './Dialog';
 import { DialogHost } from './DialogHost';
 import { IconButton } from './IconButton';
 import { Notice } from './Notice';
+import { SheetScrollView } from './SheetScrollView';
+import { TapGuard } from './TapGuard';
 import { useToastPosition } from './toastPosition';
 import type { SheetController } from './useSheet';
 
 interface ModalSheetProps {
   controller: SheetController;
   title: string;
-  /**
-   * "fit" is as tall as its content. "form" is full height and scrolls to the focused field.
-   * "list" is full height, and its children scroll themselves.
-   */
-  layout?: 'fit' | 'form' | 'list';
+  /** Makes the sheet full height, for children that scroll themselves. It then has no footer. */
+  hasOwnList?: boolean;
   /** Stays above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
@@ -36,18 +36,18 @@ const LONG_TITLE_LENGTH = 24;
 const ENTRY_OFFSET = 240;
 const DISMISS_DISTANCE = 110;
 const DISMISS_VELOCITY = 900;
-/** Keeps the focused field and its message clear of the footer. */
-const FOCUSED_FIELD_OFFSET = 120;
+
 const SHEET_SPRING = { ...SPRING, overshootClamping: true };
 
 export function ModalSheet({
   controller,
   title,
-  layout = 'fit',
+  hasOwnList = false,
   footer,
   children,
 }: ModalSheetProps): ReactNode {
   const styles = useStyles();
+  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const { requestClose, errorMessage, discardPrompt } = controller;
   const offset = useSharedValue(ENTRY_OFFSET);
@@ -66,12 +66,6 @@ export function ModalSheet({
       offset.set(withSpring(0, SHEET_SPRING));
     });
 
-  const scrollProps = {
-    keyboardShouldPersistTaps: 'handled',
-    contentContainerStyle: styles.content,
-    children,
-  } as const;
-
   return (
     <DialogHost>
       <Pressable aria-hidden tabIndex={-1} onPress={requestClose} style={styles.scrim} />
@@ -85,7 +79,7 @@ export function ModalSheet({
           aria-modal
           aria-label={title}
           onAccessibilityEscape={requestClose}
-          style={[styles.sheet, layout !== 'fit' && styles.fullHeight, offsetStyle]}
+          style={[styles.sheet, hasOwnList && styles.fullHeight, offsetStyle]}
         >
           <GestureDetector gesture={dragGesture}>
             <View collapsable={false}>
@@ -108,13 +102,8 @@ export function ModalSheet({
               </View>
             </View>
           </GestureDetector>
-          {layout === 'fit' && <ScrollView tabIndex={0} {...scrollProps} />}
-          {layout === 'form' && (
-            <KeyboardAwareScrollView bottomOffset={FOCUSED_FIELD_OFFSET} {...scrollProps} />
-          )}
-          {layout === 'list' ? (
-            children
-          ) : (
+          {hasOwnList ? children : <SheetScrollView>{children}</SheetScrollView>}
+          {!hasOwnList && (
             <View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.gap }]}>
               {errorMessage ? <Notice tone="error" icon={CircleAlert} text={errorMessage} /> : null}
               {footer}
@@ -122,6 +111,7 @@ export function ModalSheet({
           )}
         </Animated.View>
       </KeyboardAvoidingView>
+      <TapGuard contentKey={String(isFocused)} shouldGuardOnMount />
       {discardPrompt && (
         <Dialog
           title="Discard your changes?"
@@ -136,14 +126,7 @@ export function ModalSheet({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  scrim: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    bottom: 0,
-    left: 0,
-    backgroundColor: colors.scrim,
-  },
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
   container: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden', pointerEvents: 'box-none' },
   sheet: {
     flexShrink: 1,
@@ -172,11 +155,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.chipOutline,
   },
   title: { flex: 1 },
-  content: {
-    gap: SPACING.gap,
-    paddingHorizontal: SPACING.gutter,
-    paddingTop: SPACING.xs,
-    paddingBottom: SPACING.sm,
-  },
   footer: { gap: 10, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.sm },
 }));

@@ -8,6 +8,7 @@ import { RADIUS, SPACING, SPRING } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { Icon, type IconSource } from './Icon';
+import { TAB_ROLE } from './tabRole';
 
 export interface TabItem {
   routeName: string;
@@ -46,7 +47,7 @@ export function TabBar({ tabs, activeIndex, onSelect }: TabBarProps): ReactNode 
           return (
             <Pressable
               key={tab.routeName}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={tab.label}
               aria-selected={isActive}
               onPress={() => onSelect(tab)}

@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useContext, useRef, useState, type ReactNode, type Ref } from 'react';
 import {
   StyleSheet,
   TextInput,
@@ -14,6 +14,8 @@ import { BORDER_WIDTH, FONT_FAMILY, TOUCH_TARGET } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { ErrorText } from './ErrorText';
 import { useFieldStyles } from './fieldStyles';
+import { FieldLabel } from './labels';
+import { FocusedFieldContext } from './SheetScrollView';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string;
@@ -29,6 +31,18 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus'
   onEditingEnd?: () => void;
   ref?: Ref<TextInput>;
   style?: StyleProp<ViewStyle>;
+}
+
+export function FieldMessage({
+  errorMessage,
+  helperText,
+}: Pick<TextFieldProps, 'errorMessage' | 'helperText'>): ReactNode {
+  if (errorMessage) return <ErrorText message={errorMessage} />;
+  return helperText ? (
+    <AppText variant="small" color="onSurfaceVariant">
+      {helperText}
+    </AppText>
+  ) : null;
 }
 
 export function TextField({
@@ -48,18 +62,23 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const valueStyle = inputProps.inputMode === 'decimal' ? styles.number : styles.bold;
 
+  const fieldRef = useRef<View>(null);
+  const setFocusedField = useContext(FocusedFieldContext);
+
+  function handleFocus(): void {
+    setIsFocused(true);
+    setFocusedField(fieldRef.current);
+  }
+
   function handleBlur(): void {
     setIsFocused(false);
+    setFocusedField(null);
     onEditingEnd?.();
   }
 
   return (
-    <View style={[styles.field, style]}>
-      {!isLabelHidden && (
-        <AppText variant="label" color="onSurfaceVariant" aria-hidden>
-          {label}
-        </AppText>
-      )}
+    <View ref={fieldRef} collapsable={false} style={[styles.field, style]}>
+      {!isLabelHidden && <FieldLabel>{label}</FieldLabel>}
       <View
         style={[
           fieldStyles.frame,
@@ -75,7 +94,7 @@ export function TextField({
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={2}
           {...inputProps}
-          onFocus={() => setIsFocused(true)}
+          onFocus={handleFocus}
           onBlur={handleBlur}
           style={[
             styles.input,
@@ -85,12 +104,7 @@ export function TextField({
         />
         {trailing}
       </View>
-      {errorMessage ? <ErrorText message={errorMessage} /> : null}
-      {helperText && !errorMessage ? (
-        <AppText variant="small" color="onSurfaceVariant">
-          {helperText}
-        </AppText>
-      ) : null}
+      <FieldMessage errorMessage={errorMessage} helperText={helperText} />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useState, type ReactNode } from 'react';
+import { useContext, useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,7 @@ import { createThemedStyles } from '@/theme/createThemedStyles';
 import { BORDER_WIDTH, RADIUS, SPACING, TOUCH_TARGET } from '@/theme/tokens';
 
 import { AppText } from './AppText';
+import { IsDialogOpenContext } from './DialogHost';
 import { Icon } from './Icon';
 import type { ToastContent } from './toast';
 import { ToastPositionContext, type ToastPosition } from './toastPosition';
@@ -30,8 +31,9 @@ function ToastView({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isError = tone === 'error';
-  if (position === 'hidden') return null;
-  const bottom = (position ?? insets.bottom + TAB_BAR_HEIGHT) + SPACING.xs;
+  const isDialogOpen = useContext(IsDialogOpenContext);
+  if (position === 'hidden' || isDialogOpen) return null;
+  const bottom = (position ?? insets.bottom + TAB_BAR_HEIGHT) + SPACING.sm;
 
   function handleActionPress(): void {
     hide();
@@ -85,14 +87,13 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   toast: {
     position: 'absolute',
-    left: SPACING.gutter,
-    right: SPACING.gutter,
+    left: SPACING.gutter + SPACING.sm,
+    right: SPACING.gutter + SPACING.sm,
     minHeight: TOUCH_TARGET + 4,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    paddingLeft: SPACING.card,
-    paddingRight: SPACING.sm,
+    paddingHorizontal: SPACING.gap,
     borderRadius: RADIUS.control + 4,
     borderWidth: BORDER_WIDTH.outline,
     borderColor: colors.controlOutline,
@@ -100,6 +101,11 @@ const useStyles = createThemedStyles((colors) => ({
     pointerEvents: 'box-none',
   },
   message: { flex: 1, paddingVertical: 10, pointerEvents: 'none' },
-  action: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: 10 },
+  action: {
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+    paddingHorizontal: 10,
+    marginHorizontal: -6,
+  },
   pressed: { opacity: 0.6 },
 }));

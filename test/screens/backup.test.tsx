@@ -196,6 +196,15 @@ describe('restore', () => {
     expect(screen.getByText(/^Restored /)).toBeOnTheScreen();
   });
 
+  it('keeps the current settings when the backup’s cannot be written', async () => {
+    const { storage } = await pickFile(BACKUP_TEXT);
+    storage.shouldFailWrite = (key) => key === 'settings';
+    await press('Use its settings');
+    await press('Restore backup');
+    await press('Not now');
+    expect(screen.getByText('42 : 1')).toBeOnTheScreen();
+  });
+
   it('opens one picker on a double tap', async () => {
     const { exporter } = await openSettings();
     await pressTwice('Restore');

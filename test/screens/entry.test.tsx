@@ -125,3 +125,10 @@ it('keeps a typed entry across a tab switch', async () => {
   await press('Calculator');
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('12');
 });
+
+it('does not carry one material’s last unit over to another', async () => {
+  await renderApp(createFakeServices({ recentMaterials: [{ id: 'b-cardboard', unit: 'gal' }] }));
+  await press('Cardboard');
+  await press('Coffee');
+  expect(screen.getByLabelText('Unit: g')).toBeOnTheScreen();
+});

@@ -1,7 +1,9 @@
 import { screen } from 'expo-router/testing-library';
 
+import { buildCustomMaterial, buildDraft } from '../../dev/builders';
 import { BALANCED_MIX, TOO_GREEN_MIX } from '../../dev/sampleData';
-import { press, typeText } from '../renderApp';
+import { createFakeServices } from '../fakes';
+import { press, renderApp, typeText } from '../renderApp';
 import { getLineLabels, getSummary, pressTwice, renderMix } from '../steps';
 
 const CARDBOARD_HINT = 'Add 245.8 g of Shredded cardboard, dry';
@@ -71,4 +73,42 @@ it('explains an amount that is too small to weigh', async () => {
   await renderMix(['f-kitchen-scraps', 0.1]);
   await press('Hint: add browns');
   expect(screen.getAllByText(/too small to weigh/)).toHaveLength(3);
+});
+
+it('follows a material that is edited while the hint is open', async () => {
+  const material = buildCustomMaterial({ cnRatio: 100, nitrogenPct: 0.4 });
+  await renderApp(
+    createFakeServices({
+      materials: [material],
+      draft: buildDraft(...TOO_GREEN_MIX, [material, 100]),
+    }),
+  );
+  await press('Hint: add browns');
+  await press('Choose another material');
+  await press('Custom');
+  await press('Edit Duck bedding');
+  await typeText('C:N ratio', '150');
+  await press('Save');
+  await press('Close');
+  await press(/^Add .* of Shredded cardboard, dry/);
+  expect(getSummary().ratio).toBe('42.0');
+});
+
+it('lists a hinted material as recent', async () => {
+  const { storage } = await renderMix(...TOO_GREEN_MIX);
+  await press('Hint: add browns');
+  await press(CARDBOARD_HINT);
+  expect(storage.readJson('recentMaterials')).toEqual([{ id: 'b-cardboard', unit: 'g' }]);
+});
+
+it('repeats the alert of a mix whose ratio is safe', async () => {
+  await renderMix(['f-watermelon', 1, 'kg']);
+  await press('Hint');
+  expect(screen.getByText(/stir in dry bedding/)).toBeOnTheScreen();
+});
+
+it('names an alert that a suggestion would raise', async () => {
+  await renderMix(['b-cardboard', 500]);
+  await press('Hint: add greens');
+  expect(screen.getByText('Alert if added: can heat the bin')).toBeOnTheScreen();
 });

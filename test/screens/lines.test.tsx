@@ -113,3 +113,12 @@ it('keeps the mix when clearing is cancelled', async () => {
   await press('Cancel');
   expect(getLineNames()).toHaveLength(3);
 });
+
+it('offers Undo for a deletion whose write failed', async () => {
+  const { storage } = await renderMix(...MIX);
+  storage.shouldFailWrite = () => true;
+  await performPan('swipe-Kale', { translationX: -200 });
+  expect(screen.getByText(/^Could not save/)).toBeOnTheScreen();
+  await press('Undo');
+  expect(getLineNames()).toEqual(['Pumpkin', 'Kale', 'Burlap']);
+});

@@ -158,6 +158,13 @@ describe('announcements', () => {
     );
   });
 
+  it('announces the position of a moved line', async () => {
+    await renderMix(...TOO_GREEN_MIX);
+    await openLine(0);
+    await press('Move down');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Line 2 of 3');
+  });
+
   it('announces a toast', async () => {
     await renderMix(...TOO_GREEN_MIX);
     await saveRecipe('Bin A');

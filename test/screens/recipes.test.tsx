@@ -2,7 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { DEFAULT_SETTINGS } from '@/lib/schemas';
 
-import { buildDraft } from '../../dev/builders';
+import { buildDraft, buildLines, buildRecipe } from '../../dev/builders';
 import { SAMPLE_RECIPES, TOO_GREEN_MIX } from '../../dev/sampleData';
 import { createFakeServices, type FakeStorage } from '../fakes';
 import { press, renderApp, typeText } from '../renderApp';
@@ -101,6 +101,13 @@ describe('list', () => {
   it('lists the newest recipe first', async () => {
     await renderRecipes('/recipes');
     expect(getListedNames()).toEqual(['Weekly feed', 'Starter bedding', 'Dairy batch']);
+  });
+
+  it('names the alert of a recipe', async () => {
+    await renderRecipes('/recipes', {
+      recipes: [buildRecipe('Melon', buildLines(['f-watermelon', 500]))],
+    });
+    expect(screen.getByText('Too wet')).toBeOnTheScreen();
   });
 
   it('searches by material name', async () => {

@@ -102,7 +102,7 @@ it('names the counts, then resets custom data and keeps settings', async () => {
   expect(
     screen.getByText(/1 custom material, 3 recipes, the current mix \(3 lines\)/),
   ).toBeOnTheScreen();
-  await press('Delete everything');
+  await press('Reset data');
   expect(storage.readJson('recipes')).toEqual([]);
   expect(storage.readJson('settings').theme).toBe('dark');
 });

@@ -37,7 +37,7 @@ export function BackupDialog({ content, onConfirm, onClose }: BackupDialogProps)
           label: 'Save to a folder',
           icon: FolderDown,
           variant: 'primary',
-          onPress: () => onConfirm('folder'),
+          onPress: () => onConfirm('directory'),
         },
         { label: 'Share', icon: Share, onPress: () => onConfirm('share') },
       ]}

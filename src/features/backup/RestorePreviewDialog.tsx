@@ -62,6 +62,7 @@ export function RestorePreviewDialog({
     <Dialog
       title={hasAdditions ? 'Restore this backup?' : 'Nothing new to add'}
       message={`Made on ${formatDate(backup.createdAt, languageTag)}. None of your recipes or materials will be replaced or deleted.`}
+      closeLabel={hasAdditions ? 'Cancel' : 'Close'}
       actions={hasAdditions || shouldApplySettings ? [restoreAction] : []}
       onClose={onClose}
     >
@@ -84,7 +85,7 @@ export function RestorePreviewDialog({
           <PlanRow
             icon={Copy}
             title={`Keeps both versions of ${formatCount(plan.changedNames.length, 'item')}`}
-            description="The one from the backup gets “(restored)” after its name."
+            description="Counted above. The one from the backup gets “(restored)” after its name."
           />
         )}
         {plan.skippedCount > 0 && (

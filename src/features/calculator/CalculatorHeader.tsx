@@ -8,7 +8,7 @@ import { draftCleared } from '@/state/draftSlice';
 import { useAppDispatch, useAppSelector, useFormatter } from '@/state/hooks';
 import { selectMixTotals } from '@/state/selectors';
 import { IconButton } from '@/ui/IconButton';
-import { ScreenHeader } from '@/ui/Screen';
+import { ScreenHeader } from '@/ui/ScreenHeader';
 
 import { useLeaveDraft } from '../recipes/useLeaveDraft';
 

@@ -22,7 +22,7 @@ export function EmptyMix(): ReactNode {
       <AppText variant="subheading" role="heading" isCentered>
         Add your first material
       </AppText>
-      <AppText color="onSurfaceVariant" isCentered>
+      <AppText color="onSurfaceVariant" isCentered style={styles.message}>
         Pick what is going in the bin. The ratio updates as you go.
       </AppText>
       <View style={styles.quickPicks}>
@@ -48,5 +48,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderStyle: 'dashed',
     borderColor: colors.fieldOutline,
   },
+  message: { maxWidth: 280, alignSelf: 'center' },
   quickPicks: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 6 },
 }));

@@ -3,12 +3,12 @@ import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, type AccessibilityActionEvent } from 'react-native';
 
 import type { MixLine } from '@/lib/schemas';
-import { moveLineBy } from '@/state/draftThunks';
-import { useAppDispatch, useAppSelector } from '@/state/hooks';
+import { useAppSelector } from '@/state/hooks';
 import { selectMixOptions, selectMixTotals } from '@/state/selectors';
 
 import { describeLine, LineSummary, type LineSummaryProps } from '../mix/LineSummary';
 import { useLineSummary } from '../mix/useLineSummary';
+import { useMoveLine } from './useMoveLine';
 
 const ACCESSIBILITY_ACTIONS = [
   { name: 'delete', label: 'Delete' },
@@ -27,12 +27,12 @@ const SummaryButton = memo(function SummaryButton({
   onDelete,
   ...summary
 }: SummaryButtonProps): ReactNode {
-  const dispatch = useAppDispatch();
+  const moveLine = useMoveLine(lineId);
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
     if (nativeEvent.actionName === 'delete') onDelete();
-    if (nativeEvent.actionName === 'moveUp') dispatch(moveLineBy(lineId, -1));
-    if (nativeEvent.actionName === 'moveDown') dispatch(moveLineBy(lineId, 1));
+    if (nativeEvent.actionName === 'moveUp') moveLine(-1);
+    if (nativeEvent.actionName === 'moveDown') moveLine(1);
   }
 
   return (

@@ -74,7 +74,7 @@ export class LineDragController {
 
   startDrag(lineId: string, pointer: DragPointer): void {
     if (this.session) return;
-    const { scroller, rowOffset, getLineIds, onStart, onDragChange } = this.dependencies;
+    const { scroller, getLineIds, onStart, onDragChange } = this.dependencies;
     const lineIds = getLineIds();
     const fromIndex = lineIds.indexOf(lineId);
     this.session = {
@@ -84,7 +84,6 @@ export class LineDragController {
       startScrollOffset: scroller.offset,
       scrollTimer: setInterval(() => this.scrollAtEdge(), SCROLL_INTERVAL_MS),
     };
-    rowOffset.set(0);
     onStart();
     onDragChange(this.session.drag);
   }
@@ -109,6 +108,7 @@ export class LineDragController {
     const { drag, scrollTimer } = this.session;
     clearInterval(scrollTimer);
     this.session = null;
+    this.dependencies.rowOffset.set(0);
     this.dependencies.onDragChange(null);
     if (isDropped && drag.toIndex !== drag.fromIndex) this.dependencies.onDrop(drag);
   }

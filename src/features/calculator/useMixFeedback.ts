@@ -1,19 +1,18 @@
 import { useEffect, useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import type { Advice } from '@/lib/advice';
+import { filterAlerts, type Advice } from '@/lib/advice';
 import { STATUS_LABELS } from '@/lib/status';
 import type { Balance } from '@/lib/totals';
 import { playHapticFeedback } from '@/state/hapticsThunks';
 import { useAppDispatch, useFormatter } from '@/state/hooks';
-
-import { useBandReached } from '../mix/useBandReached';
+import { useBecameTrue } from '@/ui/useBecameTrue';
 
 /** Announces a changed ratio with its alerts, and plays haptic feedback on reaching the band. */
 export function useMixFeedback({ ratio, status }: Balance, advice: readonly Advice[]): void {
   const dispatch = useAppDispatch();
   const ratioText = useFormatter().formatRatio(ratio);
-  const alertTitles = advice.filter(({ isAlert }) => isAlert).map(({ title }) => title);
+  const alertTitles = filterAlerts(advice).map(({ title }) => title);
   const announcement =
     ratio === null
       ? 'No ratio yet'
@@ -26,5 +25,5 @@ export function useMixFeedback({ ratio, status }: Balance, advice: readonly Advi
     AccessibilityInfo.announceForAccessibility(announcement);
   }, [announcement]);
 
-  useBandReached(status, () => dispatch(playHapticFeedback('bandReached')));
+  useBecameTrue(status === 'safe', () => dispatch(playHapticFeedback('bandReached')));
 }

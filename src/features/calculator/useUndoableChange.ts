@@ -18,11 +18,12 @@ export function useUndoableChange(): (action: DraftAction, message: string) => v
   return useCallback(
     (action, message) => {
       const previousDraft = store.getState().draft;
-      if (!store.dispatch(commitChange(action)).isOk) return;
+      const result = store.dispatch(commitChange(action));
 
       const changedDraft = store.getState().draft;
       const hideToast = showToast({
-        message,
+        // The draft keeps a change whose write failed, so Undo is offered then too.
+        ...(result.isOk ? { message } : { message: result.message, tone: 'error' }),
         action: { label: 'Undo', onPress: () => store.dispatch(draftRestored(previousDraft)) },
       });
       const unsubscribe = store.subscribe(() => {

@@ -26,17 +26,20 @@ import { useRecipeOutput, type RecipeFormat } from './useRecipeOutput';
 function ExportForm({ recipe }: { recipe: Recipe }): ReactNode {
   const { exporter } = useServices();
   const navigation = useNavigation();
-  const sheet = useSheet();
+
   const { createFile } = useRecipeOutput(recipe);
   const { runningTask, runTask } = useExclusiveTask<Destination>();
   const [format, setFormat] = useState<RecipeFormat>('pdf');
   const [nameText, setNameText] = useState(recipe.name);
   const [errorTitle, setErrorTitle] = useState<string | null>(null);
+  const [sharedNameText, setSharedNameText] = useState(recipe.name);
+  const sheet = useSheet({ hasUnsavedEdits: nameText !== sharedNameText });
   const fileName = createFileName(nameText, format);
 
   async function exportRecipe(destination: Destination): Promise<void> {
     Keyboard.dismiss();
     setErrorTitle(null);
+    if (destination === 'share') setSharedNameText(nameText);
     const result = await deliverFile(exporter, createFile(format, fileName), destination);
     // The user can close the sheet while the file is being written.
     const isOpen = navigation.isFocused();
@@ -56,7 +59,7 @@ function ExportForm({ recipe }: { recipe: Recipe }): ReactNode {
           tone="error"
           icon={CircleAlert}
           title={errorTitle}
-          text="Your recipe is unchanged. Free up some space or choose another place, then try again."
+          text="Your recipe is unchanged. Check that there is free space, then try again or save it somewhere else."
         />
       )}
       <ButtonRow>
@@ -70,8 +73,8 @@ function ExportForm({ recipe }: { recipe: Recipe }): ReactNode {
           label="Save to a folder"
           icon={FolderDown}
           variant="primary"
-          isBusy={runningTask === 'folder'}
-          onPress={() => runTask('folder', () => exportRecipe('folder'))}
+          isBusy={runningTask === 'directory'}
+          onPress={() => runTask('directory', () => exportRecipe('directory'))}
         />
       </ButtonRow>
     </>

@@ -1,10 +1,10 @@
 import { createFailure, createSuccess, type Result } from '@/lib/result';
 import type { Exporter, ExportFile } from '@/services/types';
 
-export type Destination = 'folder' | 'share';
+export type Destination = 'directory' | 'share';
 
 const FAILURE_MESSAGES: Record<Destination, string> = {
-  folder: 'Could not save file',
+  directory: 'Could not save file',
   share: 'Could not share file',
 };
 

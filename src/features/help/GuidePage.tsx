@@ -8,7 +8,8 @@ import { createThemedStyles } from '@/theme/createThemedStyles';
 import { BORDER_WIDTH, SPACING } from '@/theme/tokens';
 import { AppText } from '@/ui/AppText';
 import { HeroCard } from '@/ui/Card';
-import { Screen, ScreenHeader, ScreenScrollView } from '@/ui/Screen';
+import { Screen, ScreenScrollView } from '@/ui/Screen';
+import { ScreenHeader } from '@/ui/ScreenHeader';
 
 import { GuideCard } from './GuideCard';
 import { getNextGuide, GUIDES } from './guides';

@@ -5,7 +5,8 @@ import { SPACING } from '@/theme/tokens';
 import { AppText } from '@/ui/AppText';
 import { HeroCard } from '@/ui/Card';
 import { Mascot } from '@/ui/Mascot';
-import { Screen, ScreenHeader, ScreenScrollView } from '@/ui/Screen';
+import { Screen, ScreenScrollView } from '@/ui/Screen';
+import { ScreenHeader } from '@/ui/ScreenHeader';
 
 import { BIN_ISSUES } from './binIssues';
 import { GuideCard } from './GuideCard';

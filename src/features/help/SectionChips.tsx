@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/theme/tokens';
 import { Chip } from '@/ui/Chip';
-import { SectionLabel } from '@/ui/Screen';
+import { SectionLabel } from '@/ui/labels';
 
 import type { GuideSection } from './guideTypes';
 

@@ -32,7 +32,7 @@ export const ADVICE_GUIDE_LINKS: Record<AdviceTopic, GuideLink> = {
   acidity: { id: 'issues', section: 'cautions' },
   alkalinity: { id: 'issues', section: 'cautions' },
   pestAttraction: { id: 'issues', section: 'cautions' },
-  foodWithoutBedding: { id: 'browns' },
+  foodWithoutBedding: { id: 'browns', section: 'bedding' },
   tooDry: { id: 'adjusting', section: 'water' },
   unknownMoisture: { id: 'adjusting', section: 'water' },
 };

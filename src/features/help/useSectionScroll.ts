@@ -1,9 +1,9 @@
 import { useRef, type RefObject } from 'react';
-import type { ScrollView } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 
 interface SectionScroll {
-  scrollViewRef: RefObject<ScrollView | null>;
+  scrollViewRef: RefObject<KeyboardAwareScrollViewRef | null>;
   /** offset is the section's y within the scroll view's content. */
   recordSectionOffset: (sectionId: string, offset: number) => void;
   scrollToSection: (sectionId: string) => void;
@@ -11,7 +11,7 @@ interface SectionScroll {
 
 /** Jumps to initialSectionId on its first layout only, so a later layout keeps the reader's offset. */
 export function useSectionScroll(initialSectionId: string | undefined): SectionScroll {
-  const scrollViewRef = useRef<ScrollView>(null);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const offsetsRef = useRef(new Map<string, number>());
   const isMotionReduced = useReducedMotion();
 

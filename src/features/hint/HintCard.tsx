@@ -2,11 +2,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CAUTION_RULES, getSortedCautions, hasAlwaysHighCaution } from '@/lib/cautions';
+import { listNewAlerts } from '@/lib/advice';
 import { listHintEquivalents, type Hint } from '@/lib/hint';
 import type { LineAddition } from '@/lib/mixLines';
+import type { MixTotals } from '@/lib/totals';
 import { useAppSelector, useFormatter } from '@/state/hooks';
-import { selectLines, selectMixOptions } from '@/state/selectors';
+import { selectMixOptions } from '@/state/selectors';
 import { SPACING } from '@/theme/tokens';
 import { AppText } from '@/ui/AppText';
 import { Button } from '@/ui/Button';
@@ -15,19 +16,17 @@ import { useColumnStyle } from '@/ui/useColumnStyle';
 
 interface HintCardProps {
   hint: Hint;
+  totals: MixTotals;
   isPrimary: boolean;
   onAdd: (addition: LineAddition) => void;
 }
 
-export function HintCard({ hint, isPrimary, onAdd }: HintCardProps): ReactNode {
+export function HintCard({ hint, totals, isPrimary, onAdd }: HintCardProps): ReactNode {
   const textStyle = useColumnStyle(140);
   const formatter = useFormatter();
   const options = useAppSelector(selectMixOptions);
   const { materialId, materialSnapshot, roundedAmount } = hint;
-  const isInMix = useAppSelector((state) =>
-    selectLines(state).some((line) => line.materialId === materialId),
-  );
-  const [mainCaution] = getSortedCautions(materialSnapshot);
+  const isInMix = totals.measuredLines.some(({ line }) => line.materialId === materialId);
 
   if (!roundedAmount.isOk) {
     return (
@@ -41,6 +40,13 @@ export function HintCard({ hint, isPrimary, onAdd }: HintCardProps): ReactNode {
   }
 
   const amountText = formatter.formatAmount(roundedAmount.value.amount, roundedAmount.value.unit);
+  const addition = { materialId, materialSnapshot, ...roundedAmount.value };
+  const newAlerts = listNewAlerts(
+    totals,
+    { ...addition, moisturePctOverride: null },
+    options,
+    formatter,
+  );
   const equivalents = listHintEquivalents(hint, options, formatter).join(' or ');
   return (
     <Card style={styles.card}>
@@ -51,9 +57,9 @@ export function HintCard({ hint, isPrimary, onAdd }: HintCardProps): ReactNode {
           About {equivalents}
           {isInMix && ' · already in your mix'}
         </AppText>
-        {mainCaution && hasAlwaysHighCaution(materialSnapshot) && (
+        {newAlerts.length > 0 && (
           <AppText variant="smallBold" color="error">
-            {CAUTION_RULES[mainCaution].summary}
+            Alert if added: {newAlerts.map(({ title }) => title.toLowerCase()).join(' · ')}
           </AppText>
         )}
       </View>
@@ -61,8 +67,8 @@ export function HintCard({ hint, isPrimary, onAdd }: HintCardProps): ReactNode {
         label="Add"
         accessibilityLabel={`Add ${amountText} of ${materialSnapshot.name}`}
         icon={Plus}
-        variant={isPrimary ? 'primary' : 'secondary'}
-        onPress={() => onAdd({ materialId, materialSnapshot, ...roundedAmount.value })}
+        variant={isPrimary && newAlerts.length === 0 ? 'primary' : 'secondary'}
+        onPress={() => onAdd(addition)}
       />
     </Card>
   );

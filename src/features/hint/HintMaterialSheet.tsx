@@ -17,12 +17,15 @@ export function HintMaterialSheet(): ReactNode {
     [fullIndex, ratio, targetRatio],
   );
 
+  const needsBrowns = ratio?.lessThan(targetRatio) === true;
+
   return (
     <MaterialBrowserSheet
       title="Balance with"
       index={index}
+      initialFilter={needsBrowns ? 'bedding' : 'all'}
       createSelectAction={hintMaterialChanged}
-      noResultsMessage={`Only materials with a C:N ${ratio?.lessThan(targetRatio) ? 'above' : 'below'} ${targetRatio} can balance this mix, and minerals never do.`}
+      noResultsMessage={`Only materials with a C:N ${needsBrowns ? 'above' : 'below'} ${targetRatio} can balance this mix, and minerals never do.`}
     />
   );
 }

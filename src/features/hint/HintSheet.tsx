@@ -4,6 +4,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { filterAlerts, getMixAdvice } from '@/lib/advice';
 import {
   createHint,
   createHintCandidate,
@@ -11,8 +12,9 @@ import {
   suggestHints,
   type HintDirection,
 } from '@/lib/hint';
-import type { Balance } from '@/lib/totals';
-import { addToMix } from '@/state/draftThunks';
+import type { LineAddition } from '@/lib/mixLines';
+import type { Balance, MixTotals } from '@/lib/totals';
+import { addHintToMix } from '@/state/draftThunks';
 import { hintMaterialChanged } from '@/state/entrySlice';
 import { useAppDispatch, useAppSelector, useFormatter } from '@/state/hooks';
 import {
@@ -26,10 +28,12 @@ import { AppText, Strong } from '@/ui/AppText';
 import { Button } from '@/ui/Button';
 import { Mascot } from '@/ui/Mascot';
 import { ModalSheet } from '@/ui/ModalSheet';
+import { navigateBack } from '@/ui/navigateBack';
 import { Notice } from '@/ui/Notice';
 import { useSheet } from '@/ui/useSheet';
 
 import { FEEDING_LIMIT } from '../help/sharedFacts';
+import { ADVICE_ICONS } from '../mix/adviceIcons';
 import { HintCard } from './HintCard';
 
 const GREENS_ADVICE = `A brown mix is slow but harmless, and normal for new bedding. ${FEEDING_LIMIT}, so spread the amount over several feeds.`;
@@ -39,14 +43,14 @@ function getTitle({ status }: Balance, direction: HintDirection | null): string 
   return status === 'safe' ? 'Already worm-safe' : `Add ${direction}`;
 }
 
-function NothingToAdd({ isSafe }: { isSafe: boolean }): ReactNode {
+function NothingToAdd({ isSafe, hasAlert }: { isSafe: boolean; hasAlert: boolean }): ReactNode {
   return (
     <View style={styles.nothingToAdd}>
-      <Mascot expression={isSafe ? 'happy' : 'neutral'} size={104} />
+      <Mascot expression={isSafe && !hasAlert ? 'happy' : 'neutral'} size={104} />
       <AppText color="onSurfaceVariant" isCentered>
         {isSafe
-          ? 'The ratio is right on target. There is nothing to add.'
-          : 'Sand, lime and rock dust hold no carbon or nitrogen, so there is no ratio to balance yet.'}
+          ? 'The ratio is right on target. '
+          : 'Sand, lime and rock dust hold no carbon or nitrogen that a bin can use, so there is no ratio to balance yet.'}
       </AppText>
     </View>
   );
@@ -60,8 +64,10 @@ export function HintSheet(): ReactNode {
   const chosenMaterial = useAppSelector((state) =>
     selectMaterial(state, state.entry.hintMaterialId),
   );
-  // Kept from the first render, so the sheet keeps its content while it closes after Add.
-  const [totals] = useState(useAppSelector(selectMixTotals));
+  const currentTotals = useAppSelector(selectMixTotals);
+  // Set by Add, so the sheet keeps its content while it closes.
+  const [closingTotals, setClosingTotals] = useState<MixTotals | null>(null);
+  const totals = closingTotals ?? currentTotals;
   const sheet = useSheet();
 
   useEffect(
@@ -81,6 +87,26 @@ export function HintSheet(): ReactNode {
   const hints = chosenHint ? [chosenHint, ...suggestions] : suggestions;
   const isSafe = totals.status === 'safe';
 
+  const [firstAlert] = filterAlerts(getMixAdvice(totals, options, formatter));
+  const alertNotice = firstAlert && (
+    <Notice
+      tone="warning"
+      icon={ADVICE_ICONS[firstAlert.topic]}
+      title={firstAlert.title}
+      text={firstAlert.text}
+    />
+  );
+
+  function handleAdd(addition: LineAddition): void {
+    sheet.submit(
+      () => dispatch(addHintToMix(addition)),
+      () => {
+        setClosingTotals(totals);
+        navigateBack();
+      },
+    );
+  }
+
   if (direction === null) {
     return (
       <ModalSheet
@@ -88,7 +114,8 @@ export function HintSheet(): ReactNode {
         title={getTitle(totals, direction)}
         footer={<Button label="Back to the mix" onPress={sheet.requestClose} />}
       >
-        <NothingToAdd isSafe={isSafe} />
+        <NothingToAdd isSafe={isSafe} hasAlert={firstAlert !== undefined} />
+        {alertNotice}
       </ModalSheet>
     );
   }
@@ -106,6 +133,7 @@ export function HintSheet(): ReactNode {
       }
     >
       {direction === 'greens' && <Notice tone="info" icon={Hourglass} text={GREENS_ADVICE} />}
+      {isSafe && alertNotice}
       {hints.some(({ roundedAmount }) => roundedAmount.isOk) && (
         <AppText color="onSurfaceVariant">
           {isSafe ? 'To fine-tune it, any' : 'Any'} one of these brings the mix from{' '}
@@ -117,8 +145,9 @@ export function HintSheet(): ReactNode {
         <HintCard
           key={hint.materialId}
           hint={hint}
+          totals={totals}
           isPrimary={index === 0}
-          onAdd={(addition) => sheet.submit(() => dispatch(addToMix(addition)))}
+          onAdd={handleAdd}
         />
       ))}
     </ModalSheet>

@@ -9,13 +9,13 @@ import { StyleSheet, View } from 'react-native';
 
 import type { MixLine } from '@/lib/schemas';
 import { lineEdited } from '@/state/draftSlice';
-import { moveLineBy } from '@/state/draftThunks';
 import { useAppDispatch, useAppSelector, useAppStore, useFormatter } from '@/state/hooks';
 import { selectLines, selectMixOptions, selectMixTotals } from '@/state/selectors';
 import { SPACING } from '@/theme/tokens';
 import { AppText } from '@/ui/AppText';
 import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
+import { FieldLabel } from '@/ui/labels';
 import { ModalSheet } from '@/ui/ModalSheet';
 import { navigateBack } from '@/ui/navigateBack';
 import { Notice } from '@/ui/Notice';
@@ -23,6 +23,7 @@ import { NumberField } from '@/ui/TextField';
 import { useAnnouncement } from '@/ui/useAnnouncement';
 import { useSheet } from '@/ui/useSheet';
 
+import { formatLinePosition, useMoveLine } from '../calculator/useMoveLine';
 import { useDeleteLine } from '../calculator/useUndoableChange';
 import { BalanceBar } from '../mix/BalanceBar';
 import { QuantityField } from '../mix/QuantityField';
@@ -50,7 +51,7 @@ function MoistureField({ line, form }: { line: MixLine; form: LineForm }): React
 }
 
 function LineOrderControls({ lineId }: { lineId: string }): ReactNode {
-  const dispatch = useAppDispatch();
+  const moveLine = useMoveLine(lineId);
   const lines = useAppSelector(selectLines);
   const index = lines.findIndex(({ id }) => id === lineId);
   return (
@@ -59,16 +60,16 @@ function LineOrderControls({ lineId }: { lineId: string }): ReactNode {
         icon={ArrowUp}
         accessibilityLabel="Move up"
         isDisabled={index <= 0}
-        onPress={() => dispatch(moveLineBy(lineId, -1))}
+        onPress={() => moveLine(-1)}
       />
       <IconButton
         icon={ArrowDown}
         accessibilityLabel="Move down"
         isDisabled={index === lines.length - 1}
-        onPress={() => dispatch(moveLineBy(lineId, 1))}
+        onPress={() => moveLine(1)}
       />
-      <AppText variant="small" color="onSurfaceVariant" aria-live="polite" style={styles.position}>
-        {index >= 0 && `Line ${index + 1} of ${lines.length}`}
+      <AppText variant="small" color="onSurfaceVariant" style={styles.position}>
+        {index >= 0 && formatLinePosition(index, lines.length)}
       </AppText>
     </>
   );
@@ -83,6 +84,8 @@ function LineEditor({ line }: { line: MixLine }): ReactNode {
   const sheet = useSheet({ hasUnsavedEdits: form.hasEdits });
   const { name, isInert } = line.materialSnapshot;
   const { fields, updateFields, preview, balanceError } = form;
+  const formatter = useFormatter();
+  const isAmountChanged = preview?.line.amount !== line.amount || fields.unit !== line.unit;
   useAnnouncement(balanceError);
 
   function handleSave(): void {
@@ -104,10 +107,13 @@ function LineEditor({ line }: { line: MixLine }): ReactNode {
     <ModalSheet
       controller={sheet}
       title={name}
-      layout="form"
+
       footer={<Button label="Save" variant="primary" isDisabled={!preview} onPress={handleSave} />}
     >
-      <BalanceBar name="Resulting ratio" balance={preview?.balance ?? totals} />
+      <View style={styles.result}>
+        <FieldLabel>Whole mix</FieldLabel>
+        <BalanceBar name="Resulting ratio" balance={preview?.balance ?? totals} />
+      </View>
       <QuantityField
         label="Line amount"
         text={fields.amountText}
@@ -115,6 +121,9 @@ function LineEditor({ line }: { line: MixLine }): ReactNode {
         unit={fields.unit}
         onChangeUnit={(unit) => updateFields({ unit })}
         errorMessage={form.amountError}
+        helperText={
+          isAmountChanged ? `Was ${formatter.formatAmount(line.amount, line.unit)}` : null
+        }
       />
       {isMoistureDensityEnabled && !isInert && <MoistureField line={line} form={form} />}
       <Button label="Balance with this line" icon={Scale} onPress={form.solveAmount} />
@@ -139,6 +148,7 @@ export function LineEditorSheet(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  result: { gap: 6 },
   tools: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   position: { flex: 1, minWidth: 40 },
 });

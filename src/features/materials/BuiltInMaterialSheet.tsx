@@ -30,10 +30,14 @@ interface Fact {
 function listFacts(material: BuiltInMaterial, formatter: Formatter): Fact[] {
   const { cnRatioMin, cnRatioMax, sourceIds } = material;
   const cnRatio = formatCnRatio(material, formatter);
+  const describeLaterSource = (sourceId: string): string =>
+    sourceId === sourceIds.cnRatio && sourceId !== 'estimate'
+      ? 'Same source as the C:N ratio'
+      : describeSource(sourceId);
   const cupWeight = {
     label: 'One cup weighs',
     value: `${formatter.formatFieldValue(material.gramsPerCup)} g`,
-    details: [describeSource(sourceIds.density)],
+    details: [describeLaterSource(sourceIds.density)],
   };
   if (material.isInert) {
     const details = ['Inert: it adds weight, but no carbon or nitrogen that a bin can use.'];
@@ -56,7 +60,7 @@ function listFacts(material: BuiltInMaterial, formatter: Formatter): Fact[] {
     {
       label: 'Water',
       value: `${formatter.formatFieldValue(material.moisturePct)}%`,
-      details: [describeSource(sourceIds.moisture)],
+      details: [describeLaterSource(sourceIds.moisture)],
     },
     cupWeight,
   ];
@@ -103,11 +107,6 @@ export function BuiltInMaterialSheet({ material }: { material: BuiltInMaterial }
           {CATEGORY_LABELS[material.category]} · built in, typical values
         </AppText>
       </View>
-      <ListCard>
-        {listFacts(material, formatter).map((fact) => (
-          <FactRow key={fact.label} {...fact} />
-        ))}
-      </ListCard>
       {material.note && <Notice tone="info" icon={Info} text={material.note} />}
       {getSortedCautions(material).map((caution) => (
         <Notice
@@ -118,6 +117,11 @@ export function BuiltInMaterialSheet({ material }: { material: BuiltInMaterial }
           text={`This ${CAUTION_RULES[caution].riskAndRemedy}`}
         />
       ))}
+      <ListCard>
+        {listFacts(material, formatter).map((fact) => (
+          <FactRow key={fact.label} {...fact} />
+        ))}
+      </ListCard>
     </ModalSheet>
   );
 }

@@ -57,7 +57,7 @@ export function CustomMaterialSheet({
     <ModalSheet
       controller={sheet}
       title={existingMaterial ? 'Edit material' : 'New material'}
-      layout="form"
+
       footer={
         <>
           {hasTriedToSave && !values && (
@@ -92,7 +92,7 @@ export function CustomMaterialSheet({
       {existingMaterial && isConfirmingDelete && (
         <Dialog
           title={`Delete “${existingMaterial.name}”?`}
-          message="It leaves the picker. Your mix and saved recipes keep its values."
+          message="It is removed from your materials. Your mix and saved recipes keep its values."
           actions={[
             {
               label: 'Delete',

@@ -14,10 +14,14 @@ import { useSheet } from '@/ui/useSheet';
 import { MaterialFilterTabs } from './MaterialFilterTabs';
 import { MaterialResults, type MaterialSource } from './MaterialResults';
 
+interface MaterialBrowserProps extends MaterialSource {
+  initialFilter?: MaterialFilter;
+}
+
 /** Search, category tabs and results. */
-function MaterialBrowser(source: MaterialSource): ReactNode {
+function MaterialBrowser({ initialFilter = 'all', ...source }: MaterialBrowserProps): ReactNode {
   const [query, setQuery] = useState('');
-  const [filter, setFilter] = useState<MaterialFilter>('all');
+  const [filter, setFilter] = useState(initialFilter);
   const deferredQuery = useDeferredValue(query);
   return (
     <>
@@ -40,7 +44,7 @@ function MaterialBrowser(source: MaterialSource): ReactNode {
   );
 }
 
-interface MaterialBrowserSheetProps extends Omit<MaterialSource, 'onSelect'> {
+interface MaterialBrowserSheetProps extends Omit<MaterialBrowserProps, 'onSelect'> {
   title: string;
   /** Its result is dispatched for the selected material, and the sheet closes. */
   createSelectAction: (materialId: string) => UnknownAction | AppThunk;
@@ -63,7 +67,7 @@ export function MaterialBrowserSheet({
   );
 
   return (
-    <ModalSheet controller={sheet} title={title} layout="list">
+    <ModalSheet controller={sheet} title={title} hasOwnList>
       <MaterialBrowser {...source} onSelect={handleSelect} />
     </ModalSheet>
   );

@@ -13,12 +13,12 @@ import { CATEGORY_LABELS, getMaterialTag } from '@/lib/materials';
 import { CATEGORIES } from '@/lib/schemas';
 import { useAppSelector, useFormatter } from '@/state/hooks';
 import { SPACING } from '@/theme/tokens';
-import { AppText } from '@/ui/AppText';
 import { ListCard } from '@/ui/Card';
 import { ChipGroup } from '@/ui/Chip';
 import { SwitchRow } from '@/ui/ListRow';
 import { NumberField, TextField, type TextFieldProps } from '@/ui/TextField';
 import { useColumnStyle } from '@/ui/useColumnStyle';
+import { FieldLabel } from '@/ui/labels';
 
 import { MaterialTagLabel } from './MaterialTagLabel';
 
@@ -40,9 +40,7 @@ const MIN_COLUMN_WIDTH = 130;
 function LabelledGroup({ label, children }: { label: string; children: ReactNode }): ReactNode {
   return (
     <View>
-      <AppText variant="label" color="onSurfaceVariant" aria-hidden>
-        {label}
-      </AppText>
+      <FieldLabel>{label}</FieldLabel>
       {children}
     </View>
   );
@@ -90,6 +88,7 @@ export function MaterialFields({
           <View style={styles.row}>
             <NumberField
               label="C:N ratio"
+              placeholder="Such as 30"
               {...getFieldProps('cnRatio')}
               trailing={
                 cnRatio !== null && <MaterialTagLabel tag={getMaterialTag({ ...form, cnRatio })} />
@@ -123,7 +122,7 @@ export function MaterialFields({
           <NumberField
             label="Water %"
             placeholder="Optional"
-            helperText={form.moisturePct === '' ? 'It is counted as dry until you enter one' : null}
+            helperText={form.moisturePct === '' ? 'Counted as dry if left empty' : null}
             {...getFieldProps('moisturePct')}
             style={columnStyle}
           />

@@ -18,7 +18,7 @@ import { AppText } from '@/ui/AppText';
 import { Button } from '@/ui/Button';
 import { Mascot } from '@/ui/Mascot';
 import { Notice } from '@/ui/Notice';
-import { SectionLabel } from '@/ui/Screen';
+import { SectionLabel } from '@/ui/labels';
 
 import { MaterialRow } from './MaterialRow';
 import { openMaterialEditor } from './openMaterialEditor';

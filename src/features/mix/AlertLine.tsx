@@ -1,4 +1,4 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
@@ -41,7 +41,7 @@ export function AlertLine({
       >
         {text}
       </AppText>
-      <Icon source={ArrowDown} size={17} color="onWarningContainer" />
+      <Icon source={ChevronRight} size={17} color="onWarningContainer" />
     </Pressable>
   );
 }

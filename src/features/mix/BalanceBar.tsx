@@ -1,3 +1,4 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -17,10 +18,15 @@ interface BalanceBarProps {
   balance: Balance;
   /** Starts the accessible label. */
   name: string;
+  hasAlerts?: boolean;
 }
 
 /** The ratio and status on one line. */
-export function BalanceBar({ balance: { ratio, status }, name }: BalanceBarProps): ReactNode {
+export function BalanceBar({
+  balance: { ratio, status },
+  name,
+  hasAlerts = false,
+}: BalanceBarProps): ReactNode {
   const styles = useStyles();
   const { colors } = useAppTheme();
   const ratioText = useFormatter().formatRatio(ratio);
@@ -30,7 +36,7 @@ export function BalanceBar({ balance: { ratio, status }, name }: BalanceBarProps
     <View
       accessible
       role="group"
-      aria-label={`${name} ${ratioText}, ${statusLabel}`}
+      aria-label={`${name} ${ratioText}, ${statusLabel}${hasAlerts ? ', with alerts' : ''}`}
       style={[styles.bar, { backgroundColor: colors[fill] }]}
     >
       <AppText
@@ -50,6 +56,7 @@ export function BalanceBar({ balance: { ratio, status }, name }: BalanceBarProps
       >
         {statusLabel}
       </AppText>
+      {hasAlerts && <Icon source={TriangleAlert} color="onAccent" />}
     </View>
   );
 }

@@ -11,13 +11,13 @@ import {
 } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import type { Advice } from '@/lib/advice';
+import { filterAlerts, type Advice } from '@/lib/advice';
 import type { MixLine, MixOptions } from '@/lib/schemas';
 import type { MixTotals } from '@/lib/totals';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { SPACING } from '@/theme/tokens';
 import { ActionBar } from '@/ui/ActionBar';
-import { Screen } from '@/ui/Screen';
+import { FOCUSED_FIELD_OFFSET, Screen } from '@/ui/Screen';
 
 import { AdviceCard } from './AdviceCard';
 import { AlertLine } from './AlertLine';
@@ -45,8 +45,6 @@ interface MixPageProps extends ListProps {
 
 /** The scroll offset at which the ratio on the summary card is out of view. */
 const PINNED_BAR_OFFSET = 165;
-/** Keeps the entry's message line above the keyboard. */
-const FOCUSED_FIELD_OFFSET = 64;
 
 /** The lines that fit below the summary card on a large phone. */
 const VISIBLE_LINE_COUNT = 4;
@@ -78,7 +76,7 @@ export function MixPage({
     recordContentSize,
     scrollToFooter,
   } = scroller;
-  const alerts = advice.filter(({ isAlert }) => isAlert);
+  const alerts = filterAlerts(advice);
   const hasLines = lines.length > 0;
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
@@ -123,7 +121,7 @@ export function MixPage({
         />
         {isSummaryHidden && hasLines && (
           <View style={styles.pinnedBar}>
-            <BalanceBar name="Pinned ratio" balance={totals} />
+            <BalanceBar name="Pinned ratio" balance={totals} hasAlerts={alerts.length > 0} />
           </View>
         )}
       </View>

@@ -31,7 +31,7 @@ const MASCOT_SIZE = 100;
 const RATIO_SUFFIX_WIDTH = 30;
 const HORIZONTAL_INSET = 2 * (SPACING.gutter + SPACING.card + BORDER_WIDTH.outline);
 /** The mean width of a character in the number font, as a fraction of the font size. */
-const CHARACTER_WIDTH = 0.56;
+const CHARACTER_WIDTH = 0.58;
 
 /** Long numbers shrink instead of wrapping, so the card has the same height in every state. */
 function fitFontSize(characterCount: number, availableWidth: number, maxFontSize: number): number {
@@ -93,28 +93,31 @@ export function MixSummaryCard({
   const contentWidth = useWindowDimensions().width - HORIZONTAL_INSET;
   const { ratio, status, measuredLines } = totals;
   const ratioText = useFormatter().formatRatio(ratio);
+  const isJustOutside = isJustOutsideBand(ratio, options.targetRatio);
   const ratioWidth = contentWidth - MASCOT_SIZE - RATIO_SUFFIX_WIDTH + SPACING.sm;
   const fontSize = fitFontSize(ratioText.length, ratioWidth, TEXT_STYLES.numberHero.fontSize);
 
   return (
     <HeroCard testID="summary-card" fill={STATUS_APPEARANCES[status].fill} style={styles.card}>
       <View style={styles.mascot}>
-        <StatusMascot status={status} size={MASCOT_SIZE} />
+        <StatusMascot status={status} hasAlerts={onAlertPress !== undefined} size={MASCOT_SIZE} />
       </View>
-      <View accessible role="group" aria-label={`Ratio ${ratioText}`}>
-        <AppText variant="label" color="onAccent" maxFontSizeMultiplier={1.2}>
-          Carbon : Nitrogen
+      <AppText
+        variant={isJustOutside ? 'tag' : 'label'}
+        color="onAccent"
+        maxFontSizeMultiplier={1.1}
+      >
+        {isJustOutside ? JUST_OUTSIDE_BAND_TEXT : 'Carbon : Nitrogen'}
+      </AppText>
+      <View accessible role="group" aria-label={`Ratio ${ratioText}`} style={styles.ratioRow}>
+        <AppText variant="numberHero" color="onAccent" style={{ fontSize }}>
+          {ratioText}
         </AppText>
-        <View style={styles.ratioRow}>
-          <AppText variant="numberHero" color="onAccent" style={{ fontSize }}>
-            {ratioText}
+        {ratio !== null && (
+          <AppText variant="numberLarge" color="onAccent" allowFontScaling={false}>
+            : 1
           </AppText>
-          {ratio !== null && (
-            <AppText variant="numberLarge" color="onAccent" allowFontScaling={false}>
-              : 1
-            </AppText>
-          )}
-        </View>
+        )}
       </View>
       <View style={styles.statusRow}>
         <StatusChip status={status} lineCount={measuredLines.length} />
@@ -128,11 +131,6 @@ export function MixSummaryCard({
           >
             <Icon source={TriangleAlert} size={16} color="onAccent" />
           </Pressable>
-        )}
-        {isJustOutsideBand(ratio, options.targetRatio) && (
-          <AppText variant="tag" color="onAccent" allowFontScaling={false} style={styles.caption}>
-            {JUST_OUTSIDE_BAND_TEXT}
-          </AppText>
         )}
       </View>
       <RatioGauge ratio={ratio?.toNumber() ?? null} targetRatio={options.targetRatio}>
@@ -166,7 +164,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.highlight,
   },
   pressed: { opacity: 0.75 },
-  caption: { flex: 1 },
+
   readouts: {
     flexDirection: 'row',
     marginTop: SPACING.xs,

@@ -3,9 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Unit } from '@/lib/schemas';
 import { SPACING } from '@/theme/tokens';
-import { AppText } from '@/ui/AppText';
-import { ErrorText } from '@/ui/ErrorText';
-import { NumberField } from '@/ui/TextField';
+import { FieldMessage, NumberField } from '@/ui/TextField';
+import { FieldLabel } from '@/ui/labels';
 
 import { UnitSelect } from './UnitSelect';
 
@@ -18,6 +17,7 @@ interface QuantityFieldProps {
   units?: readonly Unit[];
   placeholder?: string;
   errorMessage: string | null;
+  helperText?: string | null;
 }
 
 /** A number with its unit. */
@@ -30,12 +30,11 @@ export function QuantityField({
   units,
   placeholder,
   errorMessage,
+  helperText,
 }: QuantityFieldProps): ReactNode {
   return (
     <View style={styles.field}>
-      <AppText variant="label" color="onSurfaceVariant" aria-hidden>
-        {label}
-      </AppText>
+      <FieldLabel>{label}</FieldLabel>
       <View style={styles.row}>
         <NumberField
           label={label}
@@ -49,7 +48,7 @@ export function QuantityField({
         />
         <UnitSelect value={unit} onChange={onChangeUnit} units={units} />
       </View>
-      {errorMessage && <ErrorText message={errorMessage} />}
+      <FieldMessage errorMessage={errorMessage} helperText={helperText} />
     </View>
   );
 }

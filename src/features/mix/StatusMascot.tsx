@@ -12,14 +12,20 @@ import Animated, {
 import type { MixStatus } from '@/lib/schemas';
 import { Icon } from '@/ui/Icon';
 import { Mascot } from '@/ui/Mascot';
+import { useBecameTrue } from '@/ui/useBecameTrue';
 
 import { STATUS_APPEARANCES } from './statusAppearance';
-import { useBandReached } from './useBandReached';
 
-/** Hops when the mix reaches the band. */
-export function StatusMascot({ status, size }: { status: MixStatus; size: number }): ReactNode {
+interface StatusMascotProps {
+  status: MixStatus;
+  hasAlerts: boolean;
+  size: number;
+}
+
+/** Hops when the mix reaches the band, unless an alert says that it could still harm worms. */
+export function StatusMascot({ status, hasAlerts, size }: StatusMascotProps): ReactNode {
   const progress = useSharedValue(0);
-  useBandReached(status, () =>
+  useBecameTrue(status === 'safe' && !hasAlerts, () =>
     progress.set(
       withSequence(
         withTiming(1, { duration: 320 }),
@@ -38,7 +44,10 @@ export function StatusMascot({ status, size }: { status: MixStatus; size: number
         <Icon source={Sparkles} size={26} color="onAccent" />
       </Animated.View>
       <Animated.View style={hopStyle}>
-        <Mascot expression={STATUS_APPEARANCES[status].expression} size={size} />
+        <Mascot
+          expression={hasAlerts ? 'worried' : STATUS_APPEARANCES[status].expression}
+          size={size}
+        />
       </Animated.View>
     </View>
   );

@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { filterAlerts, getMixAdvice } from '@/lib/advice';
 import { formatMixSize } from '@/lib/lineText';
 import type { Recipe } from '@/lib/schemas';
 import { getStatusLabel } from '@/lib/status';
@@ -21,7 +23,9 @@ export const RecipeCard = memo(function RecipeCard({ recipe }: { recipe: Recipe 
   const { colors } = useAppTheme();
   const formatter = useFormatter();
   const updatedLabel = useUpdatedLabel(recipe);
-  const { ratio, status, totalGrams } = calculateMixTotals(recipe.lines, recipe);
+  const totals = calculateMixTotals(recipe.lines, recipe);
+  const { ratio, status, totalGrams } = totals;
+  const [firstAlert] = filterAlerts(getMixAdvice(totals, recipe, formatter));
   const { fill, icon } = STATUS_APPEARANCES[status];
   const ratioText = formatter.formatRatio(ratio);
   const sizeText = formatMixSize(recipe.lines.length, totalGrams, formatter);
@@ -31,7 +35,9 @@ export const RecipeCard = memo(function RecipeCard({ recipe }: { recipe: Recipe 
     <Pressable
       testID="recipe-card"
       role="button"
-      aria-label={[recipe.name, ratioText, sizeText, statusLabel, updatedLabel].join(', ')}
+      aria-label={[recipe.name, ratioText, sizeText, statusLabel, firstAlert?.title, updatedLabel]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => router.navigate({ pathname: '/recipe/[id]', params: { id: recipe.id } })}
       style={({ pressed }) => [styles.card, pressed && styles.pressed]}
     >
@@ -48,7 +54,8 @@ export const RecipeCard = memo(function RecipeCard({ recipe }: { recipe: Recipe 
         </AppText>
         <View style={styles.statusRow}>
           <Tag label={statusLabel} fill={fill} icon={icon} />
-          <AppText variant="small" color="onSurfaceVariant">
+          {firstAlert && <Tag label={firstAlert.title} fill="highlight" icon={TriangleAlert} />}
+          <AppText variant="small" color="onSurfaceVariant" style={styles.date}>
             {updatedLabel}
           </AppText>
         </View>
@@ -66,6 +73,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
     boxShadow: createOffsetShadow(SHADOW_OFFSET.button, colors.cardShadow),
   },
+  date: { marginLeft: 'auto' },
   pressed: { backgroundColor: colors.pressed },
   strip: { height: 8 },
   body: { gap: SPACING.xs, padding: 14, paddingTop: 10 },
@@ -75,7 +83,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
+
     gap: SPACING.xs,
     marginTop: 2,
   },

@@ -10,7 +10,7 @@ import { useAppSelector, useFormatter } from '@/state/hooks';
 import { selectRecipe } from '@/state/selectors';
 import { CardSegment } from '@/ui/Card';
 import { MessageScreen } from '@/ui/MessageScreen';
-import { ScreenHeader } from '@/ui/Screen';
+import { ScreenHeader } from '@/ui/ScreenHeader';
 
 import { describeLine, LineSummary } from '../mix/LineSummary';
 import { MixPage } from '../mix/MixPage';

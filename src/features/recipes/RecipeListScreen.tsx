@@ -9,7 +9,8 @@ import { selectIsDraftUnsaved, selectSortedRecipes } from '@/state/selectors';
 import { SPACING } from '@/theme/tokens';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
-import { Screen, ScreenHeader, ScreenScrollView } from '@/ui/Screen';
+import { Screen, ScreenScrollView } from '@/ui/Screen';
+import { ScreenHeader } from '@/ui/ScreenHeader';
 import { SearchField } from '@/ui/SearchField';
 
 import { RecipeCard } from './RecipeCard';

@@ -51,6 +51,7 @@ export function RecipeMenu({ recipe, onDeleted }: RecipeMenuProps): ReactNode {
       {openDialog === 'menu' && (
         <Dialog
           title={recipe.name}
+          isMenu
           actions={[
             { label: 'Rename', icon: Pencil, onPress: handleRename },
             { label: 'Duplicate', icon: Copy, onPress: handleDuplicate },

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Recipe } from '@/lib/schemas';
 import { AppText } from '@/ui/AppText';
 import { Button } from '@/ui/Button';
-import { SectionLabel } from '@/ui/Screen';
+import { SectionLabel } from '@/ui/labels';
 
 export function RecipeNotes({ recipe: { id, notes } }: { recipe: Recipe }): ReactNode {
   return (

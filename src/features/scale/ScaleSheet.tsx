@@ -88,7 +88,7 @@ export function ScaleSheet(): ReactNode {
   const [presetFactor, setPresetFactor] = useState<number | null>(null);
   const [weightText, setWeightText] = useState('');
   const [unit, setUnit] = useState<Unit>(isUsCustomaryUnit(formatter.defaultUnit) ? 'lb' : 'kg');
-  const sheet = useSheet();
+  const sheet = useSheet({ hasUnsavedEdits: weightText !== '' });
   if (totals.measuredLines.length === 0) return <Redirect href="/" />;
 
   const weight = weightText.trim() === '' ? null : parseAmount(weightText, locale);

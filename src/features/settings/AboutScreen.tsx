@@ -7,9 +7,10 @@ import { SPACING } from '@/theme/tokens';
 import { AppText } from '@/ui/AppText';
 import { HeroCard } from '@/ui/Card';
 import { Mascot } from '@/ui/Mascot';
-import { Screen, ScreenHeader, ScreenScrollView } from '@/ui/Screen';
+import { Screen, ScreenScrollView } from '@/ui/Screen';
+import { ScreenHeader } from '@/ui/ScreenHeader';
 
-import { SettingsSection } from './SettingBlock';
+import { SettingsSection } from './SettingsSection';
 
 function TextRow({ title, text }: { title: string; text: string | null }): ReactNode {
   return (
@@ -47,14 +48,14 @@ export function AboutScreen(): ReactNode {
             text="Wormwell has no account, no ads and no analytics, and it never uses the internet. A file leaves the app only when you print, export or back up."
           />
           <TextRow
-            title="Your data stays on this phone"
-            text="On an iPhone, the phone’s own backup to iCloud or a computer includes app data. On Android, Wormwell is left out of cloud backups. To move to a new phone, use Back up in Settings."
+            title="Where your data is kept"
+            text="On this phone. On an iPhone, the phone’s own backup to iCloud or a computer includes app data. On Android, Wormwell is left out of cloud backups. To move to a new phone, use Back up in Settings."
           />
         </SettingsSection>
         <SettingsSection label="Data sources">
           <TextRow
             title="Typical values, not measurements"
-            text={`The ${BUILT_IN_MATERIALS.length} built-in materials draw on the sources below. Each material names its source or says “Estimate”. Estimates and cautions are model-labelled, not tested in a lab.`}
+            text={`The ${BUILT_IN_MATERIALS.length} built-in materials draw on the sources below. Each material names its source or says “Estimate”. Estimates and cautions are model-labelled: drafted by an AI model, not measured in a lab.`}
           />
           {SOURCES.map(({ id, title, publisher }) => (
             <TextRow key={id} title={title} text={publisher} />

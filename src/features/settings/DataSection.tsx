@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { BackupRow } from '../backup/BackupRow';
 import { RestoreRow } from '../backup/RestoreRow';
 import { ResetDataRow } from './ResetDataRow';
-import { SettingsSection } from './SettingBlock';
+import { SettingsSection } from './SettingsSection';
 
 export function DataSection(): ReactNode {
   return (

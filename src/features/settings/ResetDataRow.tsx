@@ -29,7 +29,7 @@ function ResetDialog({ onClose }: { onClose: () => void }): ReactNode {
     <Dialog
       title="Reset custom data?"
       message={`This deletes ${materials}, ${recipes}, the current mix (${lines}), your recent materials and any damaged data that was set aside. Settings stay. It cannot be undone.`}
-      actions={[{ label: 'Delete everything', variant: 'danger', onPress: handleReset }]}
+      actions={[{ label: 'Reset data', variant: 'danger', onPress: handleReset }]}
       onClose={onClose}
     />
   );

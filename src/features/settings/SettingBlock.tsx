@@ -3,24 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/theme/tokens';
 import { AppText } from '@/ui/AppText';
-import { ListCard } from '@/ui/Card';
-import { SectionLabel } from '@/ui/Screen';
-
-/** A labelled card of rows. */
-export function SettingsSection({
-  label,
-  children,
-}: {
-  label: string;
-  children: ReactNode;
-}): ReactNode {
-  return (
-    <View style={styles.section}>
-      <SectionLabel>{label}</SectionLabel>
-      <ListCard>{children}</ListCard>
-    </View>
-  );
-}
 
 interface SettingBlockProps {
   title: string;
@@ -46,6 +28,5 @@ export function SettingBlock({ title, description, children }: SettingBlockProps
 }
 
 const styles = StyleSheet.create({
-  section: { gap: SPACING.sm, marginTop: SPACING.xs },
   block: { gap: SPACING.sm, paddingHorizontal: SPACING.card, paddingVertical: 12 },
 });

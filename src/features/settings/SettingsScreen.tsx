@@ -8,11 +8,13 @@ import { UNIT_SYMBOLS } from '@/lib/units';
 import { ChipGroup, type Option } from '@/ui/Chip';
 import { Icon } from '@/ui/Icon';
 import { ListRow, SwitchRow } from '@/ui/ListRow';
-import { Screen, ScreenHeader, ScreenScrollView } from '@/ui/Screen';
+import { Screen, ScreenScrollView } from '@/ui/Screen';
+import { ScreenHeader } from '@/ui/ScreenHeader';
 
 import { CupWeightSetting } from './CupWeightSetting';
 import { DataSection } from './DataSection';
-import { SettingBlock, SettingsSection } from './SettingBlock';
+import { SettingBlock } from './SettingBlock';
+import { SettingsSection } from './SettingsSection';
 import { TargetRatioSetting } from './TargetRatioSetting';
 import { useSetting } from './useSetting';
 
@@ -42,7 +44,7 @@ function DefaultUnitChoice(): ReactNode {
   return (
     <SettingBlock
       title="Default unit"
-      description="A recent material starts in the unit that you last used for it."
+      description="New amounts start in this unit. Recent materials keep their last one."
     >
       <ChipGroup
         accessibilityLabel="Default unit"

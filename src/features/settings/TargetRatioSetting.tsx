@@ -55,7 +55,7 @@ export function TargetRatioSetting(): ReactNode {
           onPress={() => changeTargetRatio(targetRatio + 1)}
         />
       </View>
-      <RatioGauge ratio={targetRatio} targetRatio={targetRatio} labelColor="onSurfaceVariant" />
+      <RatioGauge ratio={null} targetRatio={targetRatio} labelColor="onSurfaceVariant" />
       {targetRatio !== DEFAULT_RATIO && (
         <Button
           label={`Back to ${DEFAULT_RATIO}`}

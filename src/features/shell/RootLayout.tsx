@@ -4,6 +4,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { useAppTheme } from '@/theme/themes';
 
+import { RouteTapGuard } from './RouteTapGuard';
+
 /** A sheet draws its own scrim and panel over the screen below. */
 const SHEET_OPTIONS = {
   headerShown: false,
@@ -32,6 +34,7 @@ export function RootLayout(): ReactNode {
           route.name.startsWith('sheets/') ? SHEET_OPTIONS : screenOptions
         }
       />
+      <RouteTapGuard />
     </ThemeProvider>
   );
 }

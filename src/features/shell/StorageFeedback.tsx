@@ -1,7 +1,7 @@
 // Tells the user about storage problems: a dialog for those found at launch, a toast for a write.
 import { useEffect, type ReactNode } from 'react';
 
-import { useAppDispatch, useAppSelector } from '@/state/hooks';
+import { useAppSelector, useAppStore } from '@/state/hooks';
 import type { LaunchWarning } from '@/state/storage/loadState';
 import { describeWriteFailure, launchWarningDismissed } from '@/state/storageStatusSlice';
 import { Dialog } from '@/ui/Dialog';
@@ -31,20 +31,26 @@ const LAUNCH_WARNINGS: Record<LaunchWarning, { title: string; message: string }>
 };
 
 export function StorageFeedback(): ReactNode {
-  const dispatch = useAppDispatch();
-  const { launchWarning, lastWriteFailure } = useAppSelector((state) => state.storageStatus);
+  const store = useAppStore();
+  const launchWarning = useAppSelector((state) => state.storageStatus.launchWarning);
 
+  // A subscription runs within dispatch, so the caller can replace this toast with its own.
   useEffect(() => {
-    if (lastWriteFailure)
-      showToast({ message: describeWriteFailure(lastWriteFailure), tone: 'error' });
-  }, [lastWriteFailure]);
+    let reportedFailure = store.getState().storageStatus.lastWriteFailure;
+    return store.subscribe(() => {
+      const failure = store.getState().storageStatus.lastWriteFailure;
+      if (!failure || failure === reportedFailure) return;
+      reportedFailure = failure;
+      showToast({ message: describeWriteFailure(failure), tone: 'error' });
+    });
+  }, [store]);
 
   return (
     launchWarning && (
       <Dialog
         {...LAUNCH_WARNINGS[launchWarning]}
         closeLabel="OK"
-        onClose={() => dispatch(launchWarningDismissed())}
+        onClose={() => store.dispatch(launchWarningDismissed())}
       />
     )
   );

@@ -38,7 +38,7 @@ function TargetBand({ targetRatio }: { targetRatio: number }): ReactNode {
 function WaterComparison({ options, formatter }: GuideContext): ReactNode {
   const { scraps } = calculateGuideExample(options, formatter.defaultUnit);
   const methods = [
-    { label: 'Leaving water out (right)', isMoistureDensityEnabled: true, fill: 'gaugeSafe' },
+    { label: 'Leaving water out (correct)', isMoistureDensityEnabled: true, fill: 'gaugeSafe' },
     { label: 'Counting it (too much)', isMoistureDensityEnabled: false, fill: 'gaugeTooBrown' },
   ] as const;
   const bars = methods.map(({ label, isMoistureDensityEnabled, fill }): Bar => {

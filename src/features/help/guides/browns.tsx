@@ -78,8 +78,8 @@ function createSections(context: GuideContext): GuideSection[] {
       content: (
         <AppText>
           Anything with a <Strong>C:N of {MIN_BROWN_CN_RATIO} or more</Strong>. Dry browns soak up
-          drips, hold air and give worms somewhere safe to retreat. When a mix is too green, they
-          are the cure.
+          drips, hold air and give worms somewhere safe to retreat. To lift a mix that is too green,
+          use one with a C:N above your target.
         </AppText>
       ),
     },

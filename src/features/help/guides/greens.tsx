@@ -75,7 +75,7 @@ function createSections(context: GuideContext): GuideSection[] {
         <AppText>
           Food or plant matter with a <Strong>C:N under {MIN_BROWN_CN_RATIO}</Strong>, and most
           manures. Colour is no guide: coffee grounds, at {coffeeRatio}, are a green. When a mix is
-          too brown, add them over several feeds.
+          too brown, add greens over several feeds.
         </AppText>
       ),
     },

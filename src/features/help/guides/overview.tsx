@@ -49,7 +49,7 @@ function listSteps(targetRatio: number): Point[] {
     {
       icon: Weight,
       title: '2. Enter the amount',
-      text: 'Weigh it as it is, wet or dry. Cups and buckets work too, but a scale is truer.',
+      text: 'Weigh it as it is, wet or dry. Cups, litres and gallons work too, but a scale is truer.',
     },
     { icon: Plus, title: '3. Add it', text: 'The ratio updates with every line.' },
     {
