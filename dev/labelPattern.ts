@@ -1,5 +1,4 @@
 // Patterns that find a control by its accessible label, in Jest and in Chromium.
-import { CATEGORY_LABELS } from '@/lib/materials';
 
 function escapePattern(text: string): string {
   return text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
@@ -11,7 +10,5 @@ export function createLabelPattern(label: string | RegExp): RegExp {
 }
 
 export function createMaterialRowPattern(materialName: string): RegExp {
-  return new RegExp(
-    `^${escapePattern(materialName)}, (${Object.values(CATEGORY_LABELS).join('|')})`,
-  );
+  return new RegExp(`^${escapePattern(materialName)}, C:N`);
 }

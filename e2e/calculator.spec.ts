@@ -66,7 +66,7 @@ test('dragging a sheet down closes it', async ({ page }) => {
   await openApp(page, { draft: buildDraft(...TOO_GREEN_MIX) });
   await press(page, 'Hint: add browns');
   const title = page.getByRole('heading', { name: 'Add browns' });
-  await title.click({ trial: true });
+
   await dragFinger(page, title, { y: 200 });
   await expect(title).toBeHidden();
 });

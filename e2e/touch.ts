@@ -5,6 +5,8 @@ const FRAME_MS = 16;
 
 /** Moves a finger from the centre of target, holds it for holdMs, and lifts it. */
 export async function dragFinger(page: Page, target: Locator, { x = 0, y = 0, holdMs = 100 }) {
+  // Waits until target is still and nothing covers it.
+  await target.tap({ trial: true });
   const box = (await target.boundingBox())!;
   const start = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
   const session = await page.context().newCDPSession(page);

@@ -51,7 +51,7 @@ export const CAUTION_RULES: Record<Caution, CautionRule> = {
     alertPct: 40,
     summary: 'Can heat the bin',
     riskAndRemedy:
-      'can heat the bin, so feed thinly or rest the mix until it is below 29 °C (85 °F).',
+      'can heat the bin, so feed thinly or rest the mix until it is below 29\u00a0°C (85\u00a0°F).',
   },
   herbicide: {
     notePct: 10,

@@ -73,7 +73,7 @@ it('check 11: adding the hinted grams of a chosen bedding reaches 42', async () 
   await press('Hint: add browns');
   await press('Choose another material');
   await typeText('Search materials', 'coir');
-  await press(/^Coconut coir, Bedding/);
+  await press(/^Coconut coir, C:N/);
   expect(screen.getByText('1641 g')).toBeOnTheScreen();
 
   await press('Add 1641 g of Coconut coir');

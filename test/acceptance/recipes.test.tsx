@@ -36,5 +36,5 @@ it('check 6: a recipe keeps its ratio after its custom material is deleted', asy
   await press('Recipes');
   await press(/^Bin A, 37/);
   expect(getSummary().ratio).toBe('37.0');
-  expect(screen.getByTestId('recipe-line')).toHaveTextContent(/^X\(deleted material\)/);
+  expect(screen.getByTestId('recipe-line')).toHaveTextContent(/^X400 g\(deleted material\)/);
 });

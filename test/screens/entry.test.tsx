@@ -84,7 +84,7 @@ it('displays the weight of a line measured by volume', async () => {
   await renderApp();
   await press('Cardboard');
   await addAmount('2', 'Cups');
-  expect(getLineLabels()).toEqual(['Shredded cardboard, dry, C:N 563 · 100% of mix, 2 cups, 28 g']);
+  expect(getLineLabels()).toEqual(['Shredded cardboard, dry, 2 cups, C:N 563 · 100% of mix, 28 g']);
 });
 
 it('merges a repeated material in the same unit', async () => {
@@ -115,7 +115,7 @@ it('keeps the mix across a restart', async () => {
   await press('Coffee');
   await addAmount('200');
   await restartApp(services);
-  expect(getLineLabels()).toEqual([expect.stringMatching(/^Coffee grounds, wet, .* 200 g$/)]);
+  expect(getLineLabels()).toEqual([expect.stringContaining('Coffee grounds, wet, 200 g')]);
 });
 
 it('keeps a typed entry across a tab switch', async () => {

@@ -53,7 +53,7 @@ describe('picker', () => {
   it('finds a material by its alias', async () => {
     await openPicker();
     await typeText('Search materials', 'Courgette');
-    expect(getRowLabels()).toEqual(['Zucchini, Food scraps, C:N 11.7, Green']);
+    expect(getRowLabels()).toEqual(['Zucchini, C:N 11.7, Food scraps, Green']);
   });
 
   it('names a material’s main caution', async () => {
@@ -83,7 +83,7 @@ describe('picker', () => {
     await restartApp(services);
     await press('Choose a material');
     expect(getRowLabels()[0]).toMatch(/^Sawdust/);
-    await press(/^Sawdust, Bedding/);
+    await press(/^Sawdust, C:N/);
     expect(screen.getByLabelText('Unit: L')).toBeOnTheScreen();
   });
 });
@@ -130,7 +130,7 @@ describe('editor', () => {
     await press('Inert');
     await press('Save');
     await addAmount('50');
-    expect(getLineLabels()).toEqual(['Perlite, C:N — · 100% of mix, 50 g']);
+    expect(getLineLabels()).toEqual(['Perlite, 50 g, C:N — · 100% of mix']);
   });
 
   it('keeps the form after a failed write, and saves on retry', async () => {

@@ -18,7 +18,7 @@ function countRenderedLines(previousProps: object[]) {
 it('renders no mix line while an amount is typed', async () => {
   await renderMix(...TOO_GREEN_MIX);
   await press('Choose a material');
-  await press(/^Alfalfa hay, Garden/);
+  await press(/^Alfalfa hay, C:N/);
   const previousProps = getLineProps();
   await typeText('Amount', '2');
   await typeText('Amount', '250');

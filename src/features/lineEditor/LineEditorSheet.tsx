@@ -85,7 +85,8 @@ function LineEditor({ line }: { line: MixLine }): ReactNode {
   const { name, isInert } = line.materialSnapshot;
   const { fields, updateFields, preview, balanceError } = form;
   const formatter = useFormatter();
-  const isAmountChanged = preview?.line.amount !== line.amount || fields.unit !== line.unit;
+  const isAmountChanged =
+    preview && (preview.line.amount !== line.amount || fields.unit !== line.unit);
   useAnnouncement(balanceError);
 
   function handleSave(): void {

@@ -51,23 +51,27 @@ export const MaterialRow = memo(function MaterialRow({
     <CardSegment isFirst={isFirst} isLast={isLast} style={styles.row}>
       <Pressable
         role="button"
-        aria-label={`${material.name}, ${description}, C:N ${cnRatioText}, ${TAG_LABELS[tag]}`}
+        aria-label={`${material.name}, C:N ${cnRatioText}, ${description}, ${TAG_LABELS[tag]}`}
         onPress={() => onSelect(material.id)}
         style={({ pressed }) => [styles.main, pressed && styles.pressed]}
       >
-        <View style={textStyle}>
-          <AppText variant="bodyBold">{material.name}</AppText>
-          <AppText variant="small" color="onSurfaceVariant">
-            {description}
+        <View style={styles.line}>
+          <AppText variant="bodyBold" style={textStyle}>
+            {material.name}
+          </AppText>
+          <AppText variant="number" style={styles.cnRatio}>
+            <AppText variant="numberSmall" color="onSurfaceVariant">
+              C:N{' '}
+            </AppText>
+            {cnRatioText}
           </AppText>
         </View>
-        <AppText variant="number" maxFontSizeMultiplier={1.3} style={styles.cnRatio}>
-          <AppText variant="numberSmall" color="onSurfaceVariant" maxFontSizeMultiplier={1.3}>
-            {'C:N\n'}
+        <View style={styles.line}>
+          <AppText variant="small" color="onSurfaceVariant" style={textStyle}>
+            {description}
           </AppText>
-          {cnRatioText}
-        </AppText>
-        <MaterialTagLabel tag={tag} />
+          <MaterialTagLabel tag={tag} />
+        </View>
       </Pressable>
       <IconButton
         icon={material.builtIn ? Info : Pencil}
@@ -82,16 +86,8 @@ export const MaterialRow = memo(function MaterialRow({
 
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
-  main: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingLeft: 14,
-    paddingVertical: 9,
-  },
+  main: { flex: 1, paddingLeft: 14, paddingVertical: SPACING.sm },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   pressed: { backgroundColor: colors.pressed },
-
-  cnRatio: { fontSize: 15, lineHeight: 16, textAlign: 'right' },
+  cnRatio: { fontSize: 15 },
 }));

@@ -22,7 +22,7 @@ export function describeLine({
   details,
   isMaterialDeleted,
 }: LineSummaryProps): string {
-  return [name, isMaterialDeleted && DELETED_MATERIAL_LABEL, details, amount, weight]
+  return [name, amount, isMaterialDeleted && DELETED_MATERIAL_LABEL, details, weight]
     .filter(Boolean)
     .join(', ');
 }
@@ -36,29 +36,29 @@ export function LineSummary({
   isMaterialDeleted,
 }: LineSummaryProps): ReactNode {
   const { colors } = useAppTheme();
-  const descriptionStyle = useColumnStyle(130);
+  const nameStyle = useColumnStyle(120);
   return (
-    <View style={styles.row}>
-      <View style={descriptionStyle}>
-        <AppText variant="bodyBold">{name}</AppText>
-        {isMaterialDeleted && (
-          <AppText variant="smallBold" color="primaryText">
-            {DELETED_MATERIAL_LABEL}
-          </AppText>
-        )}
-        <View style={styles.details}>
-          <View style={[styles.dot, { backgroundColor: colors[TAG_COLORS[tag].dot] }]} />
-          <AppText variant="small" color="onSurfaceVariant" style={styles.detailsText}>
-            {details}
-          </AppText>
-        </View>
-      </View>
-      <View style={styles.amounts}>
+    <View style={styles.summary}>
+      <View style={[styles.row, styles.nameRow]}>
+        <AppText variant="bodyBold" style={nameStyle}>
+          {name}
+        </AppText>
         <AppText variant="number" style={styles.amount}>
           {amount}
         </AppText>
+      </View>
+      {isMaterialDeleted && (
+        <AppText variant="smallBold" color="primaryText">
+          {DELETED_MATERIAL_LABEL}
+        </AppText>
+      )}
+      <View style={styles.row}>
+        <View style={[styles.dot, { backgroundColor: colors[TAG_COLORS[tag].dot] }]} />
+        <AppText variant="small" color="onSurfaceVariant" style={styles.details}>
+          {details}
+        </AppText>
         {weight && (
-          <AppText variant="small" color="onSurfaceVariant" style={styles.amount}>
+          <AppText variant="small" color="onSurfaceVariant">
             {weight}
           </AppText>
         )}
@@ -68,17 +68,10 @@ export function LineSummary({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    columnGap: SPACING.sm,
-    paddingVertical: 10,
-  },
-  detailsText: { flex: 1 },
-  details: { flexDirection: 'row', gap: 6 },
+  summary: { paddingVertical: 10 },
+  row: { flexDirection: 'row', alignItems: 'flex-start', columnGap: 6 },
+  nameRow: { flexWrap: 'wrap', columnGap: SPACING.sm },
+  amount: { flexShrink: 1 },
+  details: { flex: 1 },
   dot: { width: 9, height: 9, marginTop: 4.5, borderRadius: 3 },
-  amounts: { flexShrink: 1 },
-  amount: { textAlign: 'right' },
 });
