@@ -6,8 +6,9 @@ import { getMaterialTag } from './materials';
 import { CAUTIONS, type Caution, type MixOptions } from './schemas';
 import { formatList } from './text';
 import {
-  calculateMixTotals,
   isCountedAsDry,
+  measureLine,
+  sumMeasuredLines,
   MOISTURE_PCT_BAND,
   TARGET_MOISTURE_PCT,
   type MeasuredLine,
@@ -145,21 +146,19 @@ export function filterAlerts(advice: readonly Advice[]): Advice[] {
   return advice.filter(({ isAlert }) => isAlert);
 }
 
-/** Returns the alerts that the mix would have with portion added, and does not have now. */
+/** Returns the alerts that the mix would have with portion added, and that currentAlerts lacks. */
 export function listNewAlerts(
   totals: MixTotals<Portion>,
+  currentAlerts: readonly Advice[],
   portion: Portion,
   options: MixOptions,
   formatter: Formatter,
 ): Advice[] {
-  const currentTopics = filterAlerts(getMixAdvice(totals, options, formatter)).map(
-    ({ topic }) => topic,
-  );
-  const newTotals = calculateMixTotals(
-    [...totals.measuredLines.map(({ line }) => line), portion],
+  const newTotals = sumMeasuredLines(
+    [...totals.measuredLines, measureLine(portion, options)],
     options,
   );
   return filterAlerts(getMixAdvice(newTotals, options, formatter)).filter(
-    ({ topic }) => !currentTopics.includes(topic),
+    (alert) => !currentAlerts.some(({ topic }) => topic === alert.topic),
   );
 }

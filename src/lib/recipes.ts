@@ -58,24 +58,23 @@ export function sortRecipesByNewest(recipes: readonly Recipe[]): Recipe[] {
     .map(({ recipe }) => recipe);
 }
 
-// Recipes are immutable, so each one's search key is calculated once.
-const searchKeyCache = new WeakMap<Recipe, string>();
+// Names repeat across recipes and keystrokes, and normalizing one is slow.
+const searchKeysByName = new Map<string, string>();
 
-function getRecipeSearchKey(recipe: Recipe): string {
-  const searchKey =
-    searchKeyCache.get(recipe) ??
-    getSearchKey(
-      [recipe.name, ...recipe.lines.map((line) => line.materialSnapshot.name)].join(' '),
-    );
-  searchKeyCache.set(recipe, searchKey);
-  return searchKey;
+function includesTerm(name: string, term: string): boolean {
+  if (!searchKeysByName.has(name)) searchKeysByName.set(name, getSearchKey(name));
+  return searchKeysByName.get(name)!.includes(term);
 }
 
 /** Matches recipe names and material names. */
 export function searchRecipes(recipes: readonly Recipe[], query: string): Recipe[] {
   const terms = getSearchTerms(query);
-  return recipes.filter((recipe) =>
-    terms.every((term) => getRecipeSearchKey(recipe).includes(term)),
+  return recipes.filter(({ name, lines }) =>
+    terms.every(
+      (term) =>
+        includesTerm(name, term) ||
+        lines.some((line) => includesTerm(line.materialSnapshot.name, term)),
+    ),
   );
 }
 

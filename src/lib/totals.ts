@@ -99,11 +99,27 @@ function calculateWater(
   return { moisturePct, waterToAddGrams };
 }
 
+export function measureLine<Line extends Portion>(
+  line: Line,
+  options: MixOptions,
+): MeasuredLine<Line> {
+  return { line, ...calculateLineMasses(line, options) };
+}
+
 export function calculateMixTotals<Line extends Portion>(
   lines: readonly Line[],
   options: MixOptions,
 ): MixTotals<Line> {
-  const measuredLines = lines.map((line) => ({ line, ...calculateLineMasses(line, options) }));
+  return sumMeasuredLines(
+    lines.map((line) => measureLine(line, options)),
+    options,
+  );
+}
+
+export function sumMeasuredLines<Line extends Portion>(
+  measuredLines: MeasuredLine<Line>[],
+  options: MixOptions,
+): MixTotals<Line> {
   const organicLines = measuredLines.filter(({ line }) => !line.materialSnapshot.isInert);
   const totalDryGrams = sumDecimals(organicLines.map(({ dryGrams }) => dryGrams));
   const totalC = sumDecimals(organicLines.map(({ carbonGrams }) => carbonGrams));

@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { listNewAlerts } from '@/lib/advice';
+import { listNewAlerts, type Advice } from '@/lib/advice';
 import { listHintEquivalents, type Hint } from '@/lib/hint';
 import type { LineAddition } from '@/lib/mixLines';
 import type { MixTotals } from '@/lib/totals';
@@ -17,11 +17,18 @@ import { useColumnStyle } from '@/ui/useColumnStyle';
 interface HintCardProps {
   hint: Hint;
   totals: MixTotals;
+  currentAlerts: readonly Advice[];
   isPrimary: boolean;
   onAdd: (addition: LineAddition) => void;
 }
 
-export function HintCard({ hint, totals, isPrimary, onAdd }: HintCardProps): ReactNode {
+export function HintCard({
+  hint,
+  totals,
+  currentAlerts,
+  isPrimary,
+  onAdd,
+}: HintCardProps): ReactNode {
   const textStyle = useColumnStyle(140);
   const formatter = useFormatter();
   const options = useAppSelector(selectMixOptions);
@@ -43,6 +50,7 @@ export function HintCard({ hint, totals, isPrimary, onAdd }: HintCardProps): Rea
   const addition = { materialId, materialSnapshot, ...roundedAmount.value };
   const newAlerts = listNewAlerts(
     totals,
+    currentAlerts,
     { ...addition, moisturePctOverride: null },
     options,
     formatter,

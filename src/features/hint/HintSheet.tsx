@@ -87,7 +87,8 @@ export function HintSheet(): ReactNode {
   const hints = chosenHint ? [chosenHint, ...suggestions] : suggestions;
   const isSafe = totals.status === 'safe';
 
-  const [firstAlert] = filterAlerts(getMixAdvice(totals, options, formatter));
+  const alerts = filterAlerts(getMixAdvice(totals, options, formatter));
+  const [firstAlert] = alerts;
   const alertNotice = firstAlert && (
     <Notice
       tone="warning"
@@ -146,6 +147,7 @@ export function HintSheet(): ReactNode {
           key={hint.materialId}
           hint={hint}
           totals={totals}
+          currentAlerts={alerts}
           isPrimary={index === 0}
           onAdd={handleAdd}
         />

@@ -2,7 +2,7 @@ import type { Decimal } from '@/lib/decimal';
 import { getLineText } from '@/lib/lineText';
 import { getMaterialTag } from '@/lib/materials';
 import type { MixLine, MixOptions } from '@/lib/schemas';
-import { calculateLineMasses } from '@/lib/totals';
+import { measureLine } from '@/lib/totals';
 import { useAppSelector, useFormatter } from '@/state/hooks';
 import { selectMaterial } from '@/state/selectors';
 
@@ -16,7 +16,7 @@ export function useLineSummary(
   const formatter = useFormatter();
   const isMaterialDeleted = useAppSelector((state) => !selectMaterial(state, line.materialId));
   return {
-    ...getLineText({ line, ...calculateLineMasses(line, options) }, totalGrams, options, formatter),
+    ...getLineText(measureLine(line, options), totalGrams, options, formatter),
     tag: getMaterialTag(line.materialSnapshot),
     isMaterialDeleted,
   };
