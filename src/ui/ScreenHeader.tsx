@@ -7,6 +7,7 @@ import { SPACING } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { navigateBack } from './navigateBack';
+import { useIsNarrow } from './useIsNarrow';
 
 interface ScreenHeaderProps {
   /** The small uppercase text above the title. */
@@ -26,9 +27,11 @@ export function ScreenHeader({
   hasBackButton = false,
   actions,
 }: ScreenHeaderProps): ReactNode {
+  const isNarrow = useIsNarrow();
+  const isTitleSmall = title.length > LONG_TITLE_LENGTH || (isNarrow && hasBackButton);
   const hasOwnRow = title.length > FULL_WIDTH_TITLE_LENGTH;
   const heading = (
-    <AppText variant={title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'} role="heading">
+    <AppText variant={isTitleSmall ? 'heading' : 'title'} role="heading">
       {title}
     </AppText>
   );
