@@ -1,5 +1,6 @@
 import { buildCustomMaterial } from '../../dev/builders';
-import { getSortedCautions, hasAlwaysHighCaution } from './cautions';
+import { getMainCautionSummary, getSortedCautions, hasAlwaysHighCaution } from './cautions';
+import { getBuiltInMaterial } from './library';
 import { CAUTIONS } from './schemas';
 
 it('treats exactly the five high-severity cautions as always high', () => {
@@ -12,4 +13,11 @@ it('treats exactly the five high-severity cautions as always high', () => {
 it('sorts cautions from most to least harmful', () => {
   const material = buildCustomMaterial({ cautions: ['compaction', 'overheating', 'ammonia'] });
   expect(getSortedCautions(material)).toEqual(['ammonia', 'overheating', 'compaction']);
+});
+
+it.each([
+  ['g-grass-clippings', 'Gives off ammonia'],
+  ['b-cardboard', null],
+])('summarizes the main caution of %s as %s', (materialId, expectedSummary) => {
+  expect(getMainCautionSummary(getBuiltInMaterial(materialId))).toBe(expectedSummary);
 });

@@ -96,3 +96,9 @@ export function hasAlwaysHighCaution(material: MaterialSnapshot): boolean {
 export function getSortedCautions(material: MaterialSnapshot): Caution[] {
   return CAUTIONS.filter((caution) => material.cautions.includes(caution));
 }
+
+/** Returns the summary of the material's most harmful caution, or null when it has none. */
+export function getMainCautionSummary(material: MaterialSnapshot): string | null {
+  const [mainCaution] = getSortedCautions(material);
+  return mainCaution ? CAUTION_RULES[mainCaution].summary : null;
+}

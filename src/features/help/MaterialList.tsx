@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { CAUTION_RULES, getSortedCautions } from '@/lib/cautions';
+import { getMainCautionSummary } from '@/lib/cautions';
 import { getBuiltInMaterial } from '@/lib/library';
 import { formatCnRatio } from '@/lib/lineText';
 import { getMaterialTag, TAG_LABELS } from '@/lib/materials';
@@ -20,9 +20,9 @@ function MaterialLink({ materialId }: { materialId: string }): ReactNode {
   const styles = useStyles();
   const material = getBuiltInMaterial(materialId);
   const tag = getMaterialTag(material);
-  const [mainCaution] = getSortedCautions(material);
+  const cautionText = getMainCautionSummary(material);
   const ratioText = `C:N ${formatCnRatio(material, useFormatter())}`;
-  const details = mainCaution ? `${ratioText} · ${CAUTION_RULES[mainCaution].summary}` : ratioText;
+  const details = cautionText ? `${ratioText} · ${cautionText}` : ratioText;
   return (
     <Pressable
       role="button"

@@ -49,7 +49,7 @@ function NothingToAdd({ isSafe, hasAlert }: { isSafe: boolean; hasAlert: boolean
       <Mascot expression={isSafe && !hasAlert ? 'happy' : 'neutral'} size={104} />
       <AppText color="onSurfaceVariant" isCentered>
         {isSafe
-          ? 'The ratio is right on target. '
+          ? 'The ratio is right on target.'
           : 'Sand, lime and rock dust hold no carbon or nitrogen that a bin can use, so there is no ratio to balance yet.'}
       </AppText>
     </View>

@@ -3,7 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { CAUTION_RULES, getSortedCautions } from '@/lib/cautions';
+import { getMainCautionSummary } from '@/lib/cautions';
 import { formatCnRatio } from '@/lib/lineText';
 import { CATEGORY_LABELS, getMaterialTag, TAG_LABELS, type Material } from '@/lib/materials';
 import { useFormatter } from '@/state/hooks';
@@ -25,8 +25,7 @@ interface MaterialRowProps {
 }
 
 function describeMaterial(material: Material): string {
-  const [mainCaution] = getSortedCautions(material);
-  const cautionText = mainCaution && CAUTION_RULES[mainCaution].summary;
+  const cautionText = getMainCautionSummary(material);
   return [
     CATEGORY_LABELS[material.category],
     !material.builtIn && 'custom',
